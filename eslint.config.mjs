@@ -1,0 +1,59 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import tseslint from 'typescript-eslint';
+
+const TESTS = ['**/*.test.*', '**/*.suite.*', 'e2e/**', 'test/**'];
+
+const LAYERS_ABOVE = {
+  core: ['platform', 'ui', 'state', 'features'],
+  platform: ['ui', 'state', 'features'],
+  state: ['ui', 'features'],
+  ui: ['state', 'features'],
+  features: [],
+};
+
+const oneWayImports = Object.entries(LAYERS_ABOVE).map(([layer, above]) => {
+  const patterns = [
+    {
+      regex: `^(@/|(\\.\\./)+)(${[...above, 'app', 'fakes'].join('|')})(/|$)`,
+      message: 'Imports point one way: app, features, state and ui, platform, core.',
+    },
+    { regex: '^node:', message: 'App code does not run in Node.' },
+  ];
+  if (layer === 'core') {
+    patterns.push({ regex: '^@?(react|expo)', message: 'core is platform-free.' });
+  }
+  const paths =
+    layer === 'platform'
+      ? []
+      : [{ name: 'react-native', importNames: ['Platform'], message: 'Ask src/platform instead.' }];
+  return {
+    files: [`src/${layer}/**`],
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', { patterns, paths }] },
+  };
+});
+
+export default tseslint.config(
+  { ignores: ['dist', 'dist-*', '.expo', '.cache', 'ios', 'test-results', 'expo-env.d.ts'] },
+  js.configs.recommended,
+  tseslint.configs.strict,
+  {
+    files: ['{app,src}/**'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  { rules: { eqeqeq: 'error', 'max-lines': ['error', 400] } },
+  ...oneWayImports,
+  {
+    files: ['src/{core,state,ui,features}/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-globals': ['error', 'window', 'document', 'navigator', 'localStorage'],
+    },
+  },
+  {
+    files: ['**/*.{js,mjs,cjs}'],
+    rules: { 'no-undef': 'off', '@typescript-eslint/no-require-imports': 'off' },
+  },
+);

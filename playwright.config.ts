@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions } from './scripts/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  // Software rendering is slow, and a test's limit is there to catch a hang, not to time it.
+  timeout: 240_000,
+  expect: { timeout: 30_000 },
+  workers: process.env.E2E_WORKERS ?? '50%',
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  outputDir: 'test-results/e2e',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'UTC',
+    colorScheme: 'dark',
+    serviceWorkers: 'block',
+    screenshot: 'only-on-failure',
+    launchOptions: chromiumOptions(),
+  },
+});

@@ -1,0 +1,58 @@
+import { createHash } from 'node:crypto';
+import { copyFileSync, existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { expo } from './expo';
+import { filesUnder } from './files-under';
+
+const INPUTS = [
+  'app',
+  'assets',
+  'fakes',
+  'modules',
+  'patches',
+  'public',
+  'scripts',
+  'src',
+  'app.config.ts',
+  'babel.config.js',
+  'metro.config.js',
+  'package.json',
+  'package-lock.json',
+];
+
+/** Files that libraries fetch by address instead of importing. */
+const LIBRARY_FILES = [
+  'node_modules/maplibre-gl/dist/maplibre-gl-worker.mjs',
+  'node_modules/canvaskit-wasm/bin/full/canvaskit.wasm',
+];
+
+/** Builds the browser app into `directory`, unless what is there came from the same sources. */
+export function buildWeb(directory: string, env: Record<string, string> = {}): void {
+  const stamp = join(directory, '.fingerprint');
+  const current = fingerprint({ BASE_PATH: process.env.BASE_PATH ?? '', ...env });
+  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === current) return;
+
+  expo(['export', '--platform', 'web', '--output-dir', directory], env);
+  for (const file of LIBRARY_FILES) copyFileSync(file, join(directory, basename(file)));
+  writePagePerScreen(directory);
+  writeFileSync(stamp, current);
+}
+
+function fingerprint(env: Record<string, string>): string {
+  const hash = createHash('sha256').update(JSON.stringify(env));
+  for (const file of INPUTS.flatMap(filesUnder)) {
+    if (!file.includes('.test.')) hash.update(file).update(readFileSync(file));
+  }
+  return hash.digest('hex');
+}
+
+// A static host has no rewrite rules, so each screen's address needs a file of its own.
+function writePagePerScreen(directory: string): void {
+  const screens = filesUnder('app')
+    .map((file) => basename(file, '.tsx'))
+    .filter((name) => /^[a-z]/.test(name) && name !== 'index');
+  for (const screen of screens) {
+    mkdirSync(join(directory, screen), { recursive: true });
+    copyFileSync(join(directory, 'index.html'), join(directory, screen, 'index.html'));
+  }
+}

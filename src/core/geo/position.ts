@@ -1,0 +1,7 @@
+export interface Position {
+  lat: number;
+  lon: number;
+}
+
+/** Degrees. `east` is above 180 where the box crosses the antimeridian, so west <= east always. */
+export type Bounds = [west: number, south: number, east: number, north: number];

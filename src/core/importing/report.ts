@@ -1,0 +1,24 @@
+export interface Skipped {
+  source: string;
+  /** A sentence that a person can act on. */
+  reason: string;
+}
+
+export interface ImportProgress {
+  workouts: number;
+  routes: number;
+  /** 0 to 1, or null while the size of the job is unknown. */
+  fraction: number | null;
+}
+
+export interface ImportReport {
+  added: number;
+  /** Already in the library, or another recording of a workout that is. */
+  duplicates: number;
+  skipped: Skipped[];
+  /** Added, but only as far as they could be read. */
+  partial: Skipped[];
+  cancelled: boolean;
+  /** Why the import stopped early, such as a full disk. */
+  failure: string | null;
+}

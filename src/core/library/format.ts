@@ -1,0 +1,91 @@
+import type { Sport } from '../workout/sport';
+import type { Units } from './preferences';
+
+/** Kept apart so that the unit can be set smaller than the figure. */
+export interface Quantity {
+  value: string;
+  unit: string;
+}
+
+export const METRES_PER_UNIT: Record<Units, number> = { km: 1000, mi: 1609.344 };
+export const METRES_PER_FOOT = 0.3048;
+
+const UNKNOWN: Quantity = { value: '–', unit: '' };
+
+export const SPORT_NAMES: Record<Sport, string> = {
+  cycling: 'Ride',
+  running: 'Run',
+  walking: 'Walk',
+  hiking: 'Hike',
+};
+
+export function quantityText({ value, unit }: Quantity): string {
+  return unit ? `${value} ${unit}` : value;
+}
+
+/** `1:02:03`, or `2:03` under an hour. */
+function clock(totalSeconds: number): string {
+  const seconds = Math.round(totalSeconds);
+  const two = (n: number) => String(n % 60).padStart(2, '0');
+  const minutes = Math.floor(seconds / 60);
+  const hours = Math.floor(minutes / 60);
+  return hours > 0 ? `${hours}:${two(minutes)}:${two(seconds)}` : `${minutes}:${two(seconds)}`;
+}
+
+export type Format = ReturnType<typeof createFormat>;
+
+export function createFormat(units: Units, locale: string) {
+  const metresPerUnit = METRES_PER_UNIT[units];
+  const [whole, tenths, hundredths] = [0, 1, 2].map(
+    (digits) =>
+      new Intl.NumberFormat(locale, {
+        minimumFractionDigits: digits,
+        maximumFractionDigits: digits,
+      }),
+  );
+  const dates = (options: Intl.DateTimeFormatOptions) => {
+    let formatter: Intl.DateTimeFormat | undefined;
+    return (time: number) => (formatter ??= new Intl.DateTimeFormat(locale, options)).format(time);
+  };
+  const speed = (mps: number): Quantity => ({
+    value: tenths.format((mps * 3600) / metresPerUnit),
+    unit: units === 'km' ? 'km/h' : 'mph',
+  });
+
+  return {
+    units,
+    metresPerUnit,
+    count: (n: number) => whole.format(n),
+    distance(metres: number): Quantity {
+      const value = metres / metresPerUnit;
+      const digits = value < 10 ? hundredths : value < 1000 ? tenths : whole;
+      return { value: digits.format(value), unit: units };
+    },
+    height(metres: number | null): Quantity {
+      if (metres === null) return UNKNOWN;
+      // `|| 0` keeps a small negative height from reading "-0".
+      const value = Math.round(units === 'km' ? metres : metres / METRES_PER_FOOT) || 0;
+      return { value: whole.format(value), unit: units === 'km' ? 'm' : 'ft' };
+    },
+    duration(seconds: number): Quantity {
+      const hours = seconds / 3600;
+      return hours < 100
+        ? { value: clock(seconds), unit: '' }
+        : { value: whole.format(hours), unit: 'h' };
+    },
+    speed,
+    /** Rides show speed, foot sports show pace. */
+    pace(mps: number, sport: Sport): Quantity {
+      if (!(mps > 0 && mps < Infinity)) return UNKNOWN;
+      return sport === 'cycling'
+        ? speed(mps)
+        : { value: clock(metresPerUnit / mps), unit: `/${units}` };
+    },
+    energy: (kcal: number | null): Quantity =>
+      kcal === null ? UNKNOWN : { value: whole.format(kcal), unit: 'kcal' },
+    date: dates({ day: 'numeric', month: 'short', year: 'numeric' }),
+    day: dates({ weekday: 'short', day: 'numeric', month: 'short' }),
+    month: dates({ month: 'long', year: 'numeric' }),
+    time: dates({ hour: 'numeric', minute: '2-digit' }),
+  };
+}

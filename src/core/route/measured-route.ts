@@ -1,0 +1,19 @@
+/** A cleaned route of at least two points, with what is measured at each. */
+export interface MeasuredRoute {
+  length: number;
+  /** Epoch milliseconds, ascending. */
+  time: Float64Array;
+  lat: Float64Array;
+  /** Continuous across the antimeridian, so it may leave ±180. */
+  lon: Float64Array;
+  /** First index of each unbroken line, beginning with 0. */
+  segmentStarts: number[];
+  /** Along the route from its start. A break adds nothing. */
+  distanceM: Float64Array;
+  /** Smoothed; NaN where unknown. */
+  altitudeM: Float32Array;
+  /** Clamped to ±30; NaN where altitude is unknown. */
+  slopePct: Float32Array;
+  /** Smoothed. */
+  speedMps: Float32Array;
+}

@@ -1,0 +1,37 @@
+import type { Points } from '../route/points';
+import type { Sport } from './sport';
+
+/** The recording device's own totals; null where it gave none. */
+export interface DeviceTotals {
+  distanceM: number | null;
+  /** Without pauses. */
+  durationS: number | null;
+  energyKcal: number | null;
+  elevGainM: number | null;
+}
+
+/** What a source said about a workout, apart from its points. Stored as it came. */
+export interface RecordingFacts {
+  origin: 'file' | 'health' | 'sample';
+  /** The file's path as the user chose it, or the recording app's name. */
+  source: string;
+  /** Health's identifier. Other recordings are identified by their content. */
+  healthId?: string;
+  name: string | null;
+  /** Null where the source names none. */
+  sport: Sport | null;
+  /** Epoch milliseconds. */
+  start: number;
+  end: number;
+  device: DeviceTotals;
+  /** Indoor or virtual: its positions, if any, are not a place where the user has been. */
+  indoor?: boolean;
+  /** The source was damaged or cut short; this is the part that could be read. */
+  partial?: boolean;
+  /** Health's route has not been read yet. */
+  routePending?: boolean;
+}
+
+export interface Recording extends RecordingFacts {
+  points: Points;
+}

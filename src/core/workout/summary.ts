@@ -1,0 +1,66 @@
+import type { Bounds, Position } from '../geo/position';
+import type { RecordingFacts } from './recording';
+import type { Sport } from './sport';
+
+export interface Climb extends Position {
+  /** The true gradient, not clamped. */
+  pct: number;
+  gainM: number;
+}
+
+export interface Descent extends Position {
+  mps: number;
+}
+
+export interface BestEffort {
+  distanceM: number;
+  seconds: number;
+}
+
+export interface RouteSummary {
+  /** Points kept by cleaning. */
+  points: number;
+  segments: number;
+  /** Seconds from the first kept point to the last. */
+  coveredS: number;
+  bounds: Bounds;
+  first: Position;
+  last: Position;
+  altitudeRangeM: [min: number, max: number] | null;
+  /** Evenly spaced quantiles of speed by distance, slowest first, for the pace colour scale. */
+  speedQuantilesMps: number[];
+  steepestClimb: Climb | null;
+  fastestDescent: Descent | null;
+  bestEfforts: BestEffort[];
+  /** Zoom-14 tiles visited, each as `y * 2 ** 14 + x`. */
+  tiles: number[];
+  /** An SVG path in a 100 by 100 box. */
+  thumbnail: string;
+}
+
+/** One recording's figures. All but `recorded` and `importedAt` can be rebuilt from the route. */
+export interface Summary {
+  id: string;
+  analysisVersion: number;
+  importedAt: number;
+  recorded: RecordingFacts;
+  type: Sport;
+  typeGuessed: boolean;
+  /** Epoch milliseconds. */
+  start: number;
+  end: number;
+  durationS: number;
+  distanceM: number;
+  energyKcal: number | null;
+  elevGainM: number | null;
+  route: RouteSummary | null;
+}
+
+/** A recording in its three stored sizes. */
+export interface PreparedWorkout {
+  summary: Summary;
+  /** The simplified line, for drawing. */
+  track: Uint8Array | null;
+  /** Every recorded point. */
+  route: Uint8Array | null;
+}

@@ -1,0 +1,5 @@
+import { Page } from '@/ui/Page';
+
+export function MapScreen() {
+  return <Page title="Map">{null}</Page>;
+}

@@ -1,0 +1,48 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { showNotice, useNotice } from '@/state/notice';
+import { Banner } from '@/ui/Banner';
+import { READING_WIDTH, SPACE, useColors } from '@/ui/theme';
+import { TAB_BAR_HEIGHT } from './TabButton';
+
+const SHOWN_MS = 10_000;
+
+export function NoticeBar() {
+  const notice = useNotice((state) => state.notice);
+  const { bottom } = useSafeAreaInsets();
+  const borderColor = useColors().muted;
+
+  useEffect(() => {
+    if (!notice || notice.problem) return;
+    const timer = setTimeout(() => showNotice(null), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [notice]);
+
+  if (!notice) return null;
+  const { action } = notice;
+  const dismiss = () => showNotice(null);
+  const act = () => {
+    dismiss();
+    action?.run();
+  };
+  return (
+    <View style={[styles.bar, { bottom: bottom + TAB_BAR_HEIGHT + SPACE.s, borderColor }]}>
+      <Banner
+        {...notice}
+        action={action && { label: action.label, run: act }}
+        onDismiss={dismiss}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '94%',
+    maxWidth: READING_WIDTH,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,5 @@
+import { Page } from '@/ui/Page';
+
+export function WorkoutsScreen() {
+  return <Page title="Workouts">{null}</Page>;
+}

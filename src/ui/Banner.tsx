@@ -1,0 +1,40 @@
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+import { Button } from './Button';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { SPACE, TAP_TARGET, useColors } from './theme';
+
+interface Props {
+  message: string;
+  problem?: boolean;
+  action?: { label: string; run(): void };
+  onDismiss?(): void;
+}
+
+export function Banner({ message, problem, action, onDismiss }: Props) {
+  const colors = useColors();
+  return (
+    <View
+      role={problem ? 'alert' : 'status'}
+      style={[styles.banner, { backgroundColor: colors.surface }]}
+    >
+      <Text variant="label" tone={problem ? 'danger' : 'text'} style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button kind="quiet" label={action.label} onPress={action.run} />}
+      {onDismiss && <IconButton icon={X} label="Dismiss" tone="muted" onPress={onDismiss} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TAP_TARGET,
+    paddingLeft: SPACE.m,
+    paddingRight: SPACE.xs,
+  },
+  message: { flex: 1, paddingVertical: SPACE.s, paddingRight: SPACE.s },
+});

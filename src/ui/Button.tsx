@@ -1,0 +1,45 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet } from 'react-native';
+import { Slant } from './Slant';
+import { Tappable, type TappableProps } from './Tappable';
+import { Text } from './Text';
+import { SPACE, useColors } from './theme';
+
+const KINDS = {
+  primary: { fill: 'accent', ink: 'onAccent' },
+  secondary: { fill: 'rule', ink: 'text' },
+  danger: { fill: 'danger', ink: 'onAccent' },
+  quiet: { fill: null, ink: 'accent' },
+} as const;
+
+interface Props extends TappableProps {
+  label: string;
+  kind?: keyof typeof KINDS;
+  icon?: LucideIcon;
+}
+
+export function Button({ label, kind = 'primary', icon: Icon, style, ...props }: Props) {
+  const colors = useColors();
+  const { fill, ink } = KINDS[kind];
+  return (
+    <Tappable style={[styles.button, fill && styles.filled, style]} {...props}>
+      {fill && <Slant color={colors[fill]} />}
+      {Icon && <Icon size={18} color={colors[ink]} />}
+      <Text variant="button" tone={ink} style={styles.label}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.s,
+    padding: SPACE.s,
+  },
+  filled: { minHeight: 48, paddingHorizontal: SPACE.xl },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,0 +1,26 @@
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  message: string;
+  action: string;
+  onConfirm(): void;
+  onClose(): void;
+}
+
+/** Asks before something that cannot be undone. */
+export function ConfirmSheet({ title, message, action, onConfirm, onClose }: Props) {
+  const confirm = () => {
+    onClose();
+    onConfirm();
+  };
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Text>{message}</Text>
+      <Button kind="danger" label={action} onPress={confirm} />
+      <Button kind="secondary" label="Cancel" onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PageHeader, type PageHeaderProps } from './PageHeader';
+import { READING_WIDTH, SPACE, useColors } from './theme';
+
+interface Props extends PageHeaderProps {
+  children: ReactNode;
+  /** False where the content scrolls by itself, as a long list does. */
+  scroll?: boolean;
+}
+
+export function Page({ children, scroll = true, ...header }: Props) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.page, { backgroundColor: useColors().ground }]}>
+      <PageHeader {...header} />
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          automaticallyAdjustKeyboardInsets
+          contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACE.xl }]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  content: {
+    width: '100%',
+    maxWidth: READING_WIDTH,
+    alignSelf: 'center',
+    gap: SPACE.xl,
+    paddingHorizontal: SPACE.l,
+  },
+});
