@@ -10,6 +10,8 @@ export interface Quantity {
 export const METRES_PER_UNIT: Record<Units, number> = { km: 1000, mi: 1609.344 };
 export const METRES_PER_FOOT = 0.3048;
 
+const STEEPEST_SHOWN_PCT = 30;
+
 const UNKNOWN: Quantity = { value: '–', unit: '' };
 
 export const SPORT_NAMES: Record<Sport, string> = {
@@ -81,11 +83,21 @@ export function createFormat(units: Units, locale: string) {
         ? speed(mps)
         : { value: clock(metresPerUnit / mps), unit: `/${units}` };
     },
+    /** Slopes are drawn up to 30%, so a steeper one says only that it is beyond that. */
+    gradient: (pct: number): Quantity => ({
+      value: pct > STEEPEST_SHOWN_PCT ? `${STEEPEST_SHOWN_PCT}%+` : `${tenths.format(pct)}%`,
+      unit: '',
+    }),
     energy: (kcal: number | null): Quantity =>
       kcal === null ? UNKNOWN : { value: whole.format(kcal), unit: 'kcal' },
     date: dates({ day: 'numeric', month: 'short', year: 'numeric' }),
     day: dates({ weekday: 'short', day: 'numeric', month: 'short' }),
     month: dates({ month: 'long', year: 'numeric' }),
+    dayAndMonth: dates({ day: 'numeric', month: 'short' }),
+    shortMonth: dates({ month: 'short', year: 'numeric' }),
+    monthName: dates({ month: 'short' }),
+    weekdayInitial: dates({ weekday: 'narrow' }),
+    year: dates({ year: 'numeric' }),
     time: dates({ hour: 'numeric', minute: '2-digit' }),
   };
 }

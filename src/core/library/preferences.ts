@@ -1,3 +1,5 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 import { ACTIVITIES } from '../workout/sport';
 
@@ -9,6 +11,18 @@ export const LINE_WIDTH = { min: 1, max: 6 };
 
 const within = ({ min, max }: { min: number; max: number }) =>
   v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+
+const day = v.pipe(
+  v.string(),
+  v.isoDate(),
+  v.check((text) => isValid(parseISO(text))),
+);
+
+/** Calendar days, both included, so that the range means the same days in any time zone. */
+const dayRange = v.pipe(
+  v.object({ first: day, last: day }),
+  v.check(({ first, last }) => first <= last),
+);
 
 // Each field falls back alone, so one unreadable value does not cost the others.
 const schema = v.object({
@@ -22,10 +36,9 @@ const schema = v.object({
   colorBlindSlope: v.fallback(v.boolean(), false),
   activities: v.fallback(v.array(v.picklist(ACTIVITIES)), [...ACTIVITIES]),
   period: v.fallback(v.picklist(PERIODS), 'all'),
-  /** Whole periods from the current one; -1 is the one before. */
+  /** Whole periods from that of the latest workout; -1 is the one before. */
   periodOffset: v.fallback(v.pipe(v.number(), v.integer()), 0),
-  /** Epoch milliseconds, `to` exclusive. */
-  customRange: v.fallback(v.nullable(v.object({ from: v.number(), to: v.number() })), null),
+  customRange: v.fallback(v.nullable(dayRange), null),
   favoritesOnly: v.fallback(v.boolean(), false),
   explorerTiles: v.fallback(v.boolean(), false),
   zonesOnMap: v.fallback(v.boolean(), false),

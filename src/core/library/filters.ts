@@ -1,0 +1,12 @@
+import { activityOf, type Activity } from '../workout/sport';
+import type { Workout } from '../workout/workout';
+import type { TimeRange } from './periods';
+
+export function ofActivities(workouts: Workout[], activities: readonly Activity[]): Workout[] {
+  return workouts.filter((workout) => activities.includes(activityOf(workout.type)));
+}
+
+/** A workout belongs to the period in which it started. */
+export function startedIn(workouts: Workout[], { from, to }: TimeRange): Workout[] {
+  return workouts.filter(({ start }) => start >= from && start < to);
+}

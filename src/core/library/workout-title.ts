@@ -1,0 +1,13 @@
+import type { Workout } from '../workout/workout';
+import { SPORT_NAMES } from './format';
+
+function partOfDay(hour: number): string {
+  if (hour < 4 || hour >= 21) return 'Night';
+  if (hour < 12) return 'Morning';
+  return hour < 17 ? 'Afternoon' : 'Evening';
+}
+
+/** The workout's own name, or one such as "Morning Ride". */
+export function workoutTitle({ name, type, start }: Pick<Workout, 'name' | 'type' | 'start'>) {
+  return name?.trim() || `${partOfDay(new Date(start).getHours())} ${SPORT_NAMES[type]}`;
+}
