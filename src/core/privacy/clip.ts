@@ -1,0 +1,94 @@
+import { mercatorX, mercatorY, metresPerUnit } from '../geo/mercator';
+import type { Zone } from './zones';
+
+/** A zone on the Mercator unit square. */
+export interface Circle {
+  x: number;
+  y: number;
+  radius: number;
+}
+
+export function zoneCircles(zones: Zone[]): Circle[] {
+  return zones.map(({ lat, lon, radiusM }) => ({
+    x: mercatorX(lon),
+    y: mercatorY(lat),
+    radius: radiusM / metresPerUnit(lat),
+  }));
+}
+
+/**
+ * The parts of the line through vertices `[from, to)` that are outside every circle, as pairs of
+ * fractional vertex indexes. Segments are cut where they cross, however far away their vertices are.
+ */
+export function spansOutside(
+  x: ArrayLike<number>,
+  y: ArrayLike<number>,
+  from: number,
+  to: number,
+  circles: Circle[],
+): number[] {
+  const inside: [number, number][] = [];
+  for (const circle of circlesNear(x, y, from, to, circles)) {
+    for (let i = from; i < to - 1; i++) {
+      const ax = x[i] - circle.x;
+      const ay = y[i] - circle.y;
+      const dx = x[i + 1] - x[i];
+      const dy = y[i + 1] - y[i];
+      // Solves |a + t d| = radius for t.
+      const sqLength = dx * dx + dy * dy;
+      const along = ax * dx + ay * dy;
+      const excess = ax * ax + ay * ay - circle.radius * circle.radius;
+      if (sqLength === 0 && excess < 0) inside.push([i, i + 1]);
+      const discriminant = along * along - sqLength * excess;
+      if (discriminant <= 0) continue;
+      const root = Math.sqrt(discriminant);
+      const enter = Math.max(0, (-along - root) / sqLength);
+      const leave = Math.min(1, (-along + root) / sqLength);
+      if (enter < leave) inside.push([i + enter, i + leave]);
+    }
+  }
+
+  const spans: number[] = [];
+  let reached = from;
+  for (const [enter, leave] of inside.sort((a, b) => a[0] - b[0])) {
+    if (enter > reached) spans.push(reached, enter);
+    reached = Math.max(reached, leave);
+  }
+  if (reached < to - 1) spans.push(reached, to - 1);
+  return spans;
+}
+
+/** Those that reach the line's bounds, moved to its side of the antimeridian. */
+function circlesNear(
+  x: ArrayLike<number>,
+  y: ArrayLike<number>,
+  from: number,
+  to: number,
+  circles: Circle[],
+): Circle[] {
+  let left = Infinity;
+  let right = -Infinity;
+  let top = Infinity;
+  let bottom = -Infinity;
+  for (let i = from; i < to; i++) {
+    if (x[i] < left) left = x[i];
+    if (x[i] > right) right = x[i];
+    if (y[i] < top) top = y[i];
+    if (y[i] > bottom) bottom = y[i];
+  }
+  const near: Circle[] = [];
+  for (const { x: homeX, y: cy, radius } of circles) {
+    if (cy < top - radius || cy > bottom + radius) continue;
+    const cx = homeX + Math.round((left + right) / 2 - homeX);
+    if (cx >= left - radius && cx <= right + radius) near.push({ x: cx, y: cy, radius });
+  }
+  return near;
+}
+
+/** A column's value at a fractional vertex index. */
+export function valueAt(column: ArrayLike<number>, index: number): number {
+  const whole = Math.floor(index);
+  return whole === index
+    ? column[whole]
+    : column[whole] + (column[whole + 1] - column[whole]) * (index - whole);
+}
