@@ -2,17 +2,49 @@ import { useMemo } from 'react';
 import { create } from 'zustand';
 import { createFormat, type Format } from '@/core/library/format';
 import { readPreferences, type Preferences } from '@/core/library/preferences';
-import { readSetting, writeSetting } from '@/platform/key-value';
+import { onSettingChangedElsewhere, readSetting, writeSetting } from '@/platform/key-value';
 import { locale } from '@/platform/locale';
+import { showNotice } from './notice';
 
 const KEY = 'preferences';
 
-export const usePreferences = create<Preferences>(() => readPreferences(readSetting(KEY)));
+/** Each tab keeps its own view and filters while it is open; the rest follows the other tabs. */
+const SHARED_BY_TABS = [
+  'onboarded',
+  'brightness',
+  'lineWidth',
+  'palette',
+  'units',
+  'colorBlindSlope',
+  'zonesOnMap',
+] as const;
+
+const stored = () => readPreferences(readSetting(KEY));
+
+export const usePreferences = create<Preferences>(stored);
+
+onSettingChangedElsewhere(KEY, () => {
+  const latest = stored();
+  usePreferences.setState(Object.fromEntries(SHARED_BY_TABS.map((key) => [key, latest[key]])));
+});
+
+let failing = false;
 
 export function setPreferences(changes: Partial<Preferences>): void {
   usePreferences.setState(changes);
-  // Onto what is stored, not onto our copy, so that another tab's changes survive.
-  writeSetting(KEY, { ...readPreferences(readSetting(KEY)), ...changes });
+  try {
+    // Onto what is stored, not onto our copy, so that another tab's changes survive.
+    writeSetting(KEY, { ...stored(), ...changes });
+    failing = false;
+  } catch {
+    // Once is enough: every move of the map saves its camera.
+    if (failing) return;
+    failing = true;
+    showNotice({
+      message: 'Settings cannot be saved, because storage is blocked or full.',
+      problem: true,
+    });
+  }
 }
 
 /** Writes figures and dates in the user's units and locale. */

@@ -5,19 +5,33 @@ export interface StoredLibrary {
   summaries: Summary[];
   /** By recording id. */
   edits: Map<string, Edit>;
-  /** Ids of the records that could not be read. */
+  values: Record<string, unknown>;
+  /** Ids of the recordings whose summary or edit could not be read. */
   unreadable: string[];
 }
 
 /** Applied whole or not at all. */
 export interface Change {
   put?: PreparedWorkout[];
+  /** New figures for stored recordings, whose routes stay. One deleted meanwhile stays deleted. */
+  revise?: Omit<PreparedWorkout, 'route'>[];
   /** Deletes these recordings and their edits. */
   remove?: string[];
   /** Merged field by field into the stored edits. */
   edits?: Map<string, Edit>;
   /** Small JSON values that must agree with the workouts, such as Health's anchor. Null deletes. */
   values?: Record<string, unknown>;
+  /** Computed from the stored value (or null) within the transaction, so no other tab's is lost. */
+  updateValues?: Record<string, (stored: unknown) => unknown>;
+}
+
+/** What a change did, for keeping a copy of the library in step. */
+export interface Applied {
+  summaries: Summary[];
+  removed: string[];
+  /** Whole, after merging. */
+  edits: Map<string, Edit>;
+  values: Record<string, unknown>;
 }
 
 export interface Store {
@@ -27,6 +41,6 @@ export interface Store {
   readRoute(id: string): Promise<Uint8Array | null>;
   /** Null where there is none. */
   readValue(key: string): Promise<unknown>;
-  commit(change: Change): Promise<void>;
+  commit(change: Change): Promise<Applied>;
   clear(): Promise<void>;
 }

@@ -1,0 +1,72 @@
+import type { Summary } from '../workout/summary';
+import type { Edit } from '../workout/workout';
+import { groupRecordings } from './duplicates';
+import { editOf } from './resolve-workouts';
+import type { Applied, Change, StoredLibrary } from './store';
+
+const isSample = ({ recorded }: Summary) => recorded.origin === 'sample';
+
+/** A copy in memory of everything stored but routes and tracks. */
+export class Contents {
+  readonly summaries = new Map<string, Summary>();
+  readonly sampleIds = new Set<string>();
+  readonly edits: Map<string, Edit>;
+  readonly unreadable: Set<string>;
+  values: Record<string, unknown>;
+
+  constructor(stored?: StoredLibrary) {
+    stored?.summaries.forEach((summary) => this.add(summary));
+    this.edits = new Map(stored?.edits);
+    this.unreadable = new Set(stored?.unreadable);
+    this.values = stored?.values ?? {};
+  }
+
+  apply({ summaries, removed, edits, values }: Applied): void {
+    for (const id of removed) {
+      this.summaries.delete(id);
+      this.sampleIds.delete(id);
+      this.edits.delete(id);
+      this.unreadable.delete(id);
+    }
+    for (const summary of summaries) {
+      this.add(summary);
+      this.unreadable.delete(summary.id);
+    }
+    for (const [id, edit] of edits) {
+      this.edits.set(id, edit);
+      if (this.summaries.has(id)) this.unreadable.delete(id);
+    }
+    if (Object.keys(values).length > 0) this.values = { ...this.values, ...values };
+  }
+
+  /** Adds what must happen in the same transaction as `change`. */
+  withConsequences(change: Change): Change {
+    const { put = [], remove = [] } = change;
+    const edits = this.bequeathedEdits(new Set(remove));
+    for (const [id, edit] of change.edits ?? []) edits.set(id, { ...edits.get(id), ...edit });
+    const realWorkoutsArrive = put.some(({ summary }) => !isSample(summary));
+    return {
+      ...change,
+      edits,
+      remove: realWorkoutsArrive ? [...remove, ...this.sampleIds] : remove,
+    };
+  }
+
+  /** A recording takes its edits with it, so a twin that only inherited them needs its own. */
+  private bequeathedEdits(leaving: Set<string>): Map<string, Edit> {
+    const bequeathed = new Map<string, Edit>();
+    if (![...leaving].some((id) => this.edits.has(id))) return bequeathed;
+    for (const group of groupRecordings(this.summaries.values())) {
+      if (!group.some(({ id }) => leaving.has(id))) continue;
+      const edit = editOf(group, this.edits);
+      for (const { id } of group) if (!leaving.has(id)) bequeathed.set(id, edit);
+    }
+    return bequeathed;
+  }
+
+  private add(summary: Summary): void {
+    this.summaries.set(summary.id, summary);
+    if (isSample(summary)) this.sampleIds.add(summary.id);
+    else this.sampleIds.delete(summary.id);
+  }
+}

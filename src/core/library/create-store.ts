@@ -1,0 +1,114 @@
+import type { PreparedWorkout } from '../workout/summary';
+import { parseEdit, parseSummary, parseValue } from './records';
+import type { Applied, Change, Store, StoredLibrary } from './store';
+import type { Read, Table, Tables, Write } from './tables';
+
+/** The library's records on top of any database. */
+export function createStore(tables: Tables): Store {
+  const readOne = async (table: Table, key: string) => (await tables.read(table, [key])).get(key);
+
+  return {
+    readLibrary: () => readLibrary(tables),
+
+    async readTracks(ids) {
+      const records = await tables.read('tracks', ids).catch(async () => {
+        // One damaged record fails a whole read, and must not cost the others.
+        const tracks = new Map<string, unknown>();
+        for (const id of ids) tracks.set(id, await readOne('tracks', id).catch(() => null));
+        return tracks;
+      });
+      const tracks = new Map<string, Uint8Array>();
+      for (const [id, record] of records) if (isBytes(record)) tracks.set(id, record);
+      return tracks;
+    },
+
+    async readRoute(id) {
+      const record = await readOne('routes', id);
+      if (record === undefined) return null;
+      if (isBytes(record)) return record;
+      throw new Error('The stored route is damaged.');
+    },
+
+    readValue: async (key) => parseValue(await readOne('settings', key)),
+
+    async commit(change) {
+      const applied: Applied = { summaries: [], removed: [], edits: new Map(), values: {} };
+      await tables.transact((read) => planWrites(change, read, applied));
+      return applied;
+    },
+
+    clear: () => tables.clear(),
+  };
+}
+
+const isBytes = (record: unknown): record is Uint8Array => ArrayBuffer.isView(record);
+
+async function readLibrary(tables: Tables): Promise<StoredLibrary> {
+  const [summaries, edits, values] = await Promise.all([
+    tables.readAll('summaries'),
+    tables.readAll('edits'),
+    tables.readAll('settings'),
+  ]);
+  const library: StoredLibrary = { summaries: [], edits: new Map(), values: {}, unreadable: [] };
+  const unreadable = new Set<string>();
+  for (const [id, record] of summaries) {
+    const summary = parseSummary(id, record);
+    if (summary) library.summaries.push(summary);
+    else unreadable.add(id);
+  }
+  for (const [id, record] of edits) {
+    const edit = parseEdit(record);
+    if (edit) library.edits.set(id, edit);
+    else unreadable.add(id);
+  }
+  for (const [key, record] of values) library.values[key] = parseValue(record);
+  return { ...library, unreadable: [...unreadable] };
+}
+
+async function planWrites(change: Change, read: Read, applied: Applied): Promise<Write[]> {
+  const { put = [], revise = [], remove = [], edits = new Map(), updateValues = {} } = change;
+  const writes: Write[] = [];
+  const writeJson = (table: Table, key: string, value: unknown) =>
+    writes.push({ table, key, value: value === null ? null : JSON.stringify(value) });
+  const writeFigures = ({ summary, track }: Omit<PreparedWorkout, 'route'>) => {
+    writeJson('summaries', summary.id, summary);
+    writes.push({ table: 'tracks', key: summary.id, value: track });
+    applied.summaries.push(summary);
+  };
+
+  const stillStored = await read('summaries', revise.map(idOf));
+  const storedEdits = await read('edits', [...edits.keys()]);
+  const storedValues = await read('settings', Object.keys(updateValues));
+
+  for (const key of remove) {
+    for (const table of ['summaries', 'tracks', 'routes', 'edits'] as const) {
+      writes.push({ table, key, value: null });
+    }
+    stillStored.delete(key);
+    storedEdits.delete(key);
+  }
+  applied.removed = remove;
+
+  for (const workout of revise) if (stillStored.has(idOf(workout))) writeFigures(workout);
+  for (const workout of put) {
+    writeFigures(workout);
+    writes.push({ table: 'routes', key: idOf(workout), value: workout.route });
+  }
+
+  for (const [id, edit] of edits) {
+    const merged = { ...parseEdit(storedEdits.get(id)), ...edit };
+    writeJson('edits', id, merged);
+    applied.edits.set(id, merged);
+  }
+
+  applied.values = { ...change.values };
+  for (const [key, update] of Object.entries(updateValues)) {
+    applied.values[key] = update(parseValue(storedValues.get(key)));
+  }
+  for (const [key, value] of Object.entries(applied.values)) {
+    writeJson('settings', key, value ?? null);
+  }
+  return writes;
+}
+
+const idOf = ({ summary }: Pick<PreparedWorkout, 'summary'>) => summary.id;

@@ -1,0 +1,41 @@
+import * as v from 'valibot';
+import { SPORTS } from '../workout/sport';
+import type { Summary } from '../workout/summary';
+import type { Edit } from '../workout/workout';
+
+export const editSchema = v.object({
+  favorite: v.optional(v.boolean()),
+  type: v.optional(v.picklist(SPORTS)),
+  excluded: v.optional(v.boolean()),
+  removed: v.optional(v.boolean()),
+});
+
+/** Null where the record is absent or is not JSON. */
+export function parseValue(record: unknown): unknown {
+  if (typeof record !== 'string') return null;
+  try {
+    return JSON.parse(record);
+  } catch {
+    return null;
+  }
+}
+
+export function parseEdit(record: unknown): Edit | null {
+  const result = v.safeParse(editSchema, parseValue(record));
+  return result.success ? result.output : null;
+}
+
+/** Checks only what the whole library leans on: a full schema would double the time to launch. */
+export function parseSummary(id: string, record: unknown): Summary | null {
+  const summary = parseValue(record) as Summary | null;
+  const sound =
+    summary?.id === id &&
+    SPORTS.includes(summary.type) &&
+    Number.isFinite(summary.start) &&
+    Number.isFinite(summary.end) &&
+    Number.isFinite(summary.durationS) &&
+    Number.isFinite(summary.distanceM) &&
+    Boolean(summary.recorded?.device) &&
+    (summary.route === null || Array.isArray(summary.route?.bounds));
+  return sound ? summary : null;
+}

@@ -1,0 +1,32 @@
+/** Raised whenever stored data changes in a way that an older app would misread. */
+export const FORMAT_VERSION = 1;
+
+export const TABLES = ['summaries', 'tracks', 'routes', 'edits', 'settings'] as const;
+export type Table = (typeof TABLES)[number];
+
+export interface Write {
+  table: Table;
+  key: string;
+  /** JSON text or bytes. Null deletes. */
+  value: string | Uint8Array | null;
+}
+
+/** Keys without a value are absent from the result. */
+export type Read = (table: Table, keys: string[]) => Promise<Map<string, unknown>>;
+
+/** All that a database has to provide. What the values mean is decided in `createStore`. */
+export interface Tables {
+  read: Read;
+  readAll(table: Table): Promise<Map<string, unknown>>;
+  /** Runs `plan` and makes its writes, in order, in one transaction. It may await only `read`. */
+  transact(plan: (read: Read) => Promise<Write[]>): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export const NEWER_FORMAT =
+  'Your workouts were stored by a newer version of this app, and have been left as they are. ' +
+  'Update the app to open them.';
+
+export const STORAGE_FULL =
+  'There is no room left on this device. Everything stored before is safe. ' +
+  'Free some space and try again.';

@@ -1,0 +1,34 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { SharingPlatform } from './types';
+
+export const shareFile: SharingPlatform['shareFile'] = async ({ name, mimeType, ...content }) => {
+  if ('uri' in content) return shareAsync(content.uri, { mimeType });
+  const file = startFile(name, mimeType);
+  try {
+    file.write(content.bytes);
+    await file.save();
+  } finally {
+    file.discard();
+  }
+};
+
+export const startFile: SharingPlatform['startFile'] = (name, mimeType) => {
+  const folder = new Directory(Paths.cache, 'exports');
+  const file = new File(folder, name);
+  file.create({ intermediates: true, overwrite: true });
+  const handle = file.open();
+  const discard = () => {
+    handle.close();
+    if (file.exists) file.delete();
+  };
+  return {
+    write: (bytes) => handle.writeBytes(bytes),
+    async save() {
+      handle.close();
+      await shareAsync(file.uri, { mimeType });
+      discard();
+    },
+    discard,
+  };
+};

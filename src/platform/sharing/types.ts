@@ -1,0 +1,17 @@
+export type SharedFile = { name: string; mimeType: string } & (
+  { bytes: Uint8Array } | { uri: string }
+);
+
+/** A file made in pieces, so that its size does not matter. */
+export interface FileInProgress {
+  write(bytes: Uint8Array): void;
+  /** Finishes the file and hands it to the user to keep. */
+  save(): Promise<void>;
+  discard(): void;
+}
+
+export interface SharingPlatform {
+  /** Opens the share sheet, or downloads where there is none. Cancelling is not an error. */
+  shareFile(file: SharedFile): Promise<void>;
+  startFile(name: string, mimeType: string): FileInProgress;
+}

@@ -1,0 +1,22 @@
+import { Directory } from 'expo-file-system';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { createStore } from '@/core/library/create-store';
+import { onceUnlessFailed } from '@/core/once';
+import { storageDirectory } from '../../../modules/route-heatmap';
+import { openSqlite } from './sqlite';
+import type { StoragePlatform } from './types';
+
+export const openStore: StoragePlatform['openStore'] = onceUnlessFailed(async () =>
+  createStore(await openSqlite(await openDatabaseAsync('library.db', {}, storageDirectory()))),
+);
+
+/** The phone runs one copy of the app. */
+export const onChangeElsewhere: StoragePlatform['onChangeElsewhere'] = () => {};
+
+/** iOS never purges the folder. */
+export const requestPersistence: StoragePlatform['requestPersistence'] = async () => {};
+
+export const measureStorage: StoragePlatform['measureStorage'] = async () => ({
+  bytes: new Directory(storageDirectory()).size,
+  persistent: true,
+});

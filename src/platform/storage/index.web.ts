@@ -1,0 +1,46 @@
+import { createStore } from '@/core/library/create-store';
+import { onceUnlessFailed } from '@/core/once';
+import { openIndexedDb } from './indexed-db.web';
+import type { ChangeElsewhere, StoragePlatform } from './types';
+
+const NAME = 'route-heatmap';
+
+// A channel does not hear its own messages, so one shared object both tells and listens.
+let channel: BroadcastChannel | undefined;
+const otherTabs = () => (channel ??= new BroadcastChannel(NAME));
+const announce = (change: ChangeElsewhere) => otherTabs().postMessage(change);
+
+export const openStore: StoragePlatform['openStore'] = onceUnlessFailed(async () => {
+  const store = createStore(await openIndexedDb(NAME));
+  return {
+    ...store,
+    async commit(change) {
+      const applied = await store.commit(change);
+      announce(applied);
+      return applied;
+    },
+    async clear() {
+      await store.clear();
+      announce('cleared');
+    },
+  };
+});
+
+export const onChangeElsewhere: StoragePlatform['onChangeElsewhere'] = (listener) => {
+  otherTabs().onmessage = (event) => listener(event.data);
+};
+
+// `navigator.storage` is absent on a plain-HTTP host, and rejects where site data is blocked.
+
+export const requestPersistence: StoragePlatform['requestPersistence'] = async () => {
+  await navigator.storage?.persist().catch(() => false);
+};
+
+export const measureStorage: StoragePlatform['measureStorage'] = async () => {
+  try {
+    const { usage } = await navigator.storage.estimate();
+    return { bytes: usage ?? null, persistent: await navigator.storage.persisted() };
+  } catch {
+    return { bytes: null, persistent: false };
+  }
+};

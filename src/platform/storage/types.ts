@@ -1,0 +1,19 @@
+import type { Applied, Store } from '@/core/library/store';
+
+export interface StorageUse {
+  /** Null where the platform does not say. */
+  bytes: number | null;
+  /** False where the browser may delete the data to make room. */
+  persistent: boolean;
+}
+
+export type ChangeElsewhere = Applied | 'cleared';
+
+export interface StoragePlatform {
+  /** Rejects with a message that a person can act on, and may be tried again. */
+  openStore(): Promise<Store>;
+  /** Reports what other tabs and workers commit. */
+  onChangeElsewhere(listener: (change: ChangeElsewhere) => void): void;
+  requestPersistence(): Promise<void>;
+  measureStorage(): Promise<StorageUse>;
+}

@@ -1,0 +1,129 @@
+import { useRef, useState, type KeyboardEvent } from 'react';
+import {
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { SLANT, TAP_TARGET, useColors } from './theme';
+
+const THUMB_WIDTH = 16;
+
+interface Props {
+  label: string;
+  value: number;
+  /** The value in words, for screen readers. */
+  valueText: string;
+  min: number;
+  max: number;
+  /** Without one the slider is continuous, and a key moves it by a hundredth. */
+  step?: number;
+  onChange(value: number): void;
+  /** Called as a finger or the mouse takes hold of the slider and lets go. */
+  onDragging?(dragging: boolean): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Slider(props: Props) {
+  const { label, value, valueText, min, max, step, onChange, onDragging, style } = props;
+  const colors = useColors();
+  const [dragging, setDragging] = useState(false);
+  const track = useRef({ pageX: 0, width: 0 }).current;
+  const range = max - min;
+  const keyStep = step ?? range / 100;
+
+  const change = (wanted: number) => {
+    const stepped = step ? +(min + Math.round((wanted - min) / step) * step).toFixed(6) : wanted;
+    const next = Math.min(max, Math.max(min, stepped));
+    if (next !== value && !Number.isNaN(next)) onChange(next);
+  };
+  const follow = ({ nativeEvent }: GestureResponderEvent) =>
+    change(min + (range * (nativeEvent.pageX - track.pageX)) / track.width);
+  const hold = (held: boolean) => {
+    setDragging(held);
+    onDragging?.(held);
+  };
+  const grab = (event: GestureResponderEvent) => {
+    track.pageX = event.nativeEvent.pageX - event.nativeEvent.locationX + THUMB_WIDTH / 2;
+    hold(true);
+    follow(event);
+  };
+  const onKeyDown = (event: KeyboardEvent) => {
+    const page = Math.max(keyStep, range / 10);
+    const wanted = {
+      ArrowLeft: value - keyStep,
+      ArrowDown: value - keyStep,
+      ArrowRight: value + keyStep,
+      ArrowUp: value + keyStep,
+      PageDown: value - page,
+      PageUp: value + page,
+      Home: min,
+      End: max,
+    }[event.key];
+    if (wanted === undefined) return;
+    event.preventDefault();
+    change(wanted);
+  };
+
+  const fraction = range > 0 ? Math.min(1, Math.max(0, (value - min) / range)) : 1;
+  const position = `${fraction * 100}%` as const;
+  return (
+    <View
+      accessible
+      role="slider"
+      tabIndex={0}
+      aria-label={label}
+      aria-valuetext={valueText}
+      // iOS takes whole numbers only, so these are a percentage and the text gives the value.
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(fraction * 100)}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        change(value + (nativeEvent.actionName === 'increment' ? 1 : -1) * (step ?? range / 20))
+      }
+      {...{ onKeyDown }}
+      onLayout={({ nativeEvent }) => (track.width = nativeEvent.layout.width - THUMB_WIDTH)}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={grab}
+      onResponderMove={follow}
+      onResponderRelease={() => hold(false)}
+      onResponderTerminate={() => hold(false)}
+      style={[styles.slider, style]}
+    >
+      <View style={[styles.track, { backgroundColor: colors.rule }]}>
+        <View style={[styles.filled, { width: position, backgroundColor: colors.accent }]} />
+        <View
+          style={[
+            styles.thumb,
+            { left: position, backgroundColor: dragging ? colors.accent : colors.text },
+          ]}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slider: {
+    height: TAP_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: THUMB_WIDTH / 2,
+    cursor: 'pointer',
+    // For the browser, which would otherwise scroll the page or select text during a drag.
+    ...{ touchAction: 'none', userSelect: 'none' },
+  },
+  // Touches must land on the slider itself, since their position is relative to what they hit.
+  track: { height: 4, pointerEvents: 'none' },
+  filled: { height: 4 },
+  thumb: {
+    position: 'absolute',
+    top: -10,
+    width: THUMB_WIDTH,
+    height: 24,
+    marginLeft: -THUMB_WIDTH / 2,
+    ...SLANT,
+  },
+});
