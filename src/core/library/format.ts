@@ -12,7 +12,7 @@ export const METRES_PER_FOOT = 0.3048;
 
 const STEEPEST_SHOWN_PCT = 30;
 
-const UNKNOWN: Quantity = { value: '–', unit: '' };
+export const UNKNOWN: Quantity = { value: '–', unit: '' };
 
 export const SPORT_NAMES: Record<Sport, string> = {
   cycling: 'Ride',

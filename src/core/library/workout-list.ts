@@ -1,0 +1,39 @@
+import type { Workout } from '../workout/workout';
+import { groupBy, type Group } from './groups';
+import { searchByName } from './search';
+
+export type Sort = 'date' | 'distance' | 'duration' | 'climb';
+
+export interface ListOptions {
+  favoritesOnly: boolean;
+  query: string;
+  sort: Sort;
+}
+
+export interface WorkoutList {
+  workouts: Workout[];
+  /** The same workouts, under their months where the order is by date. */
+  rows: (Workout | Group)[];
+}
+
+const FIGURES = {
+  distance: (workout: Workout) => workout.distanceM,
+  duration: (workout: Workout) => workout.durationS,
+  // An unknown climb goes below a known flat.
+  climb: (workout: Workout) => workout.elevGainM ?? -1,
+};
+
+/** Newest or largest first, from workouts in start order. Equals stay newest first. */
+export function listWorkouts(inStartOrder: Workout[], options: ListOptions): WorkoutList {
+  const { favoritesOnly, query, sort } = options;
+  const wanted = favoritesOnly ? inStartOrder.filter(({ favorite }) => favorite) : inStartOrder;
+  const found = searchByName(wanted, query);
+  const workouts = [...found].reverse();
+  if (sort === 'date') {
+    const months = groupBy('month', found).reverse();
+    return { workouts, rows: months.flatMap((month) => [month, ...month.workouts.reverse()]) };
+  }
+  const figure = FIGURES[sort];
+  workouts.sort((a, b) => figure(b) - figure(a));
+  return { workouts, rows: workouts };
+}

@@ -1,0 +1,46 @@
+import { groupBy, type Group } from '../library/groups';
+import type { Workout } from '../workout/workout';
+import { eligibleForRecords } from './records';
+import { totalsOf } from './totals';
+
+export interface ActiveDay extends Group {
+  distanceM: number;
+}
+
+export interface ActiveYear {
+  from: number;
+  days: ActiveDay[];
+  distanceM: number;
+}
+
+/** A workout counts on the day that it started. */
+export function activeYears(workouts: readonly Workout[]): ActiveYear[] {
+  return groupBy('year', eligibleForRecords(workouts)).map((year) => ({
+    from: year.from,
+    distanceM: totalsOf(year.workouts).distanceM,
+    days: groupBy('day', year.workouts).map((day) => ({
+      ...day,
+      distanceM: totalsOf(day.workouts).distanceM,
+    })),
+  }));
+}
+
+/** The days before each month of a leap year, so that a date has the same place in every year. */
+export const MONTH_PLACES = [0, 31, 60, 91, 121, 152, 182, 213, 244, 274, 305, 335];
+export const YEAR_PLACES = 366;
+
+function placeInYear(time: number): number {
+  const date = new Date(time);
+  return MONTH_PLACES[date.getMonth()] + date.getDate();
+}
+
+/** The distance so far at the end of each active day, from zero until the year's end or `until`. */
+export function cumulativeDistance(year: ActiveYear, until: number): [number, number][] {
+  let distanceM = 0;
+  const points: [number, number][] = [[0, 0]];
+  for (const day of year.days) points.push([placeInYear(day.from), (distanceM += day.distanceM)]);
+  const unfinished = new Date(until).getFullYear() === new Date(year.from).getFullYear();
+  const end = unfinished ? placeInYear(until) : YEAR_PLACES;
+  if (end > points[points.length - 1][0]) points.push([end, distanceM]);
+  return points;
+}

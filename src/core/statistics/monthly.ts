@@ -1,0 +1,61 @@
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { groupBy } from '../library/groups';
+import type { TimeRange } from '../library/periods';
+import type { Sport } from '../workout/sport';
+import type { Workout } from '../workout/workout';
+import { believableSpeedMps, eligibleForRecords } from './records';
+import { totalsOf } from './totals';
+
+const FEWEST_MONTHS_SHOWN = 12;
+
+export interface MonthlyAverages {
+  /** By the time at which the month begins. Months without a workout are absent. */
+  byMonth: Map<number, number>;
+  /** The mean of the months; null where there are none. */
+  allTime: number | null;
+}
+
+function averages(workouts: Workout[], average: (month: Workout[]) => number): MonthlyAverages {
+  const months = groupBy('month', workouts);
+  const byMonth = new Map(months.map((month) => [month.from, average(month.workouts)]));
+  const sum = [...byMonth.values()].reduce((total, value) => total + value, 0);
+  return { byMonth, allTime: byMonth.size > 0 ? sum / byMonth.size : null };
+}
+
+/** Metres per workout. */
+export function monthlyDistance(workouts: Workout[]): MonthlyAverages {
+  return averages(workouts, (month) => totalsOf(month).distanceM / month.length);
+}
+
+/** Seconds per metre, of one sport: a month of rides and walks together has no meaningful pace. */
+export function monthlyPace(workouts: Workout[], sport: Sport): MonthlyAverages {
+  const paced = eligibleForRecords(workouts).filter(
+    (workout) => workout.type === sport && believableSpeedMps(workout) !== null,
+  );
+  return averages(paced, (month) => {
+    const { durationS, distanceM } = totalsOf(month);
+    return durationS / distanceM;
+  });
+}
+
+export interface ChartMonth {
+  from: number;
+  inPeriod: boolean;
+}
+
+/**
+ * The period's months within the history, after enough earlier ones to make a year, since a week's
+ * single bar would show no trend. `history` is in start order and has a workout in the period.
+ */
+export function monthsToChart(history: Workout[], period: TimeRange): ChartMonth[] {
+  const first = Math.max(period.from, history[0].start);
+  const last = Math.min(period.to - 1, history[history.length - 1].start);
+  const inPeriod = differenceInCalendarMonths(last, first) + 1;
+  const length = Math.max(inPeriod, FEWEST_MONTHS_SHOWN);
+  return Array.from({ length }, (_, i) => ({
+    from: +startOfMonth(addMonths(last, i + 1 - length)),
+    inPeriod: i >= length - inPeriod,
+  }));
+}

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { ACTIVITIES, type Activity } from '@/core/workout/sport';
+import { toggleActivity } from '@/state/filters';
+import { usePreferences } from '@/state/preferences';
+import { SPORT_ICONS } from '@/ui/sport-icons';
+import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
+import { SLANT, SPACE, useColors } from '@/ui/theme';
+
+const LABELS: Record<Activity, string> = {
+  cycling: 'Cycling',
+  running: 'Running',
+  walking: 'Walk/Hike',
+};
+
+export function ActivityChips() {
+  const colors = useColors();
+  const activities = usePreferences((preferences) => preferences.activities);
+  return (
+    <View role="group" aria-label="Activities" style={styles.chips}>
+      {ACTIVITIES.map((activity) => {
+        const Icon = SPORT_ICONS[activity];
+        const chosen = activities.includes(activity);
+        return (
+          <Tappable
+            key={activity}
+            role="checkbox"
+            aria-checked={chosen}
+            onPress={() => toggleActivity(activity)}
+            style={styles.chip}
+          >
+            {chosen && <View style={[styles.block, { backgroundColor: colors.rule }]} />}
+            <Icon size={17} color={chosen ? colors.accent : colors.muted} />
+            <Text variant="tiny" tone={chosen ? 'text' : 'muted'} maxFontSizeMultiplier={1.3}>
+              {LABELS[activity]}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', paddingLeft: SPACE.xs },
+  chip: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 6 },
+  block: { position: 'absolute', top: 3, bottom: 3, left: 1, right: 1, zIndex: -1, ...SLANT },
+});

@@ -1,0 +1,61 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { periodLabel } from '@/core/library/period-label';
+import { useFiltered } from '@/state/filters';
+import { setPreferences, useFormat, usePreferences } from '@/state/preferences';
+import { IconButton } from '@/ui/IconButton';
+import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
+import { SPACE, useColors } from '@/ui/theme';
+import { PeriodSheet } from './PeriodSheet';
+
+/** The period between its arrows. Pressing it offers the other kinds of period. */
+export function PeriodPicker() {
+  const colors = useColors();
+  const period = usePreferences((preferences) => preferences.period);
+  const { range, previous, next } = useFiltered();
+  const { title, detail } = periodLabel(period, range, useFormat());
+  const [choosing, setChoosing] = useState(false);
+  const stepped = period !== 'all' && period !== 'custom';
+  const step = (periodOffset: number | null) => ({
+    disabled: periodOffset === null,
+    onPress: () => periodOffset !== null && setPreferences({ periodOffset }),
+  });
+
+  return (
+    <View style={styles.picker}>
+      {stepped && (
+        <IconButton icon={ChevronLeft} label={`Previous ${period}`} {...step(previous)} />
+      )}
+      <Tappable
+        aria-label={`Period: ${detail ? `${title} ${detail}` : title}`}
+        onPress={() => setChoosing(true)}
+        style={[styles.current, !stepped && styles.alone]}
+      >
+        <View style={styles.words}>
+          <Text variant={detail ? 'tiny' : 'button'} maxFontSizeMultiplier={1.3}>
+            {title}
+          </Text>
+          {detail && (
+            <Text variant="tiny" maxFontSizeMultiplier={1.3}>
+              {detail}
+            </Text>
+          )}
+        </View>
+        <ChevronDown size={14} color={colors.accent} />
+      </Tappable>
+      {stepped && <IconButton icon={ChevronRight} label={`Next ${period}`} {...step(next)} />}
+      {choosing && <PeriodSheet onClose={() => setChoosing(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { flexDirection: 'row', alignItems: 'center' },
+  current: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2 },
+  alone: { paddingHorizontal: SPACE.m, gap: SPACE.xs },
+  words: { alignItems: 'center' },
+});

@@ -1,0 +1,48 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { IconButton } from '@/ui/IconButton';
+import { FONT, SPACE, TAP_TARGET, TYPE, useColors } from '@/ui/theme';
+
+const LABEL = 'Search by name';
+
+export function SearchField({ value, onChange }: { value: string; onChange(text: string): void }) {
+  const colors = useColors();
+  return (
+    <View style={[styles.field, { backgroundColor: colors.surface }]}>
+      <View style={styles.icon}>
+        <Search size={18} color={colors.muted} />
+      </View>
+      <TextInput
+        role="searchbox"
+        aria-label={LABEL}
+        placeholder={LABEL}
+        placeholderTextColor={colors.muted}
+        selectionColor={colors.accent}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxFontSizeMultiplier={2}
+        value={value}
+        onChangeText={onChange}
+        style={[styles.input, { color: colors.text }]}
+      />
+      {value !== '' && (
+        <IconButton icon={X} label="Clear search" tone="muted" onPress={() => onChange('')} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  icon: { position: 'absolute', left: SPACE.m, pointerEvents: 'none' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TAP_TARGET,
+    paddingLeft: SPACE.xxl,
+    fontFamily: FONT.regular,
+    fontSize: TYPE.body.fontSize,
+  },
+});
