@@ -1,3 +1,6 @@
+import { wrapLongitude, type Position } from '../geo/position';
+import type { Span } from './series';
+
 /** A cleaned route of at least two points, with what is measured at each. */
 export interface MeasuredRoute {
   length: number;
@@ -16,4 +19,16 @@ export interface MeasuredRoute {
   slopePct: Float32Array;
   /** Smoothed. */
   speedMps: Float32Array;
+  /** As recorded; NaN where unknown. */
+  deviceSpeedMps: Float32Array;
+  /** Seconds spent moving since the start. */
+  movingS: Float64Array;
+  /** The stretches over which altitude is known and has no break or false step. */
+  altitudeSpans: Span[];
+  /** By how much the recorded altitude wanders. */
+  altitudeNoiseM: number;
+}
+
+export function positionAt(route: MeasuredRoute, i: number): Position {
+  return { lat: route.lat[i], lon: wrapLongitude(route.lon[i]) };
 }

@@ -1,0 +1,94 @@
+import { strToU8 } from 'fflate';
+import { buildTrack } from '../heat/track';
+import { cleanPoints } from '../route/clean';
+import { decodeRoute, encodeRoute, routeHash } from '../route/codec';
+import type { Fixes } from '../route/fixes';
+import { hashBytes } from '../route/hash';
+import { measureFixes, measureRoute } from '../route/measure-route';
+import { allocatePoints } from '../route/points';
+import type { Recording, RecordingFacts } from '../workout/recording';
+import type { Sport } from '../workout/sport';
+import type { PreparedWorkout } from '../workout/summary';
+import { guessSport, sportOfSpeeds } from './guess-sport';
+import { summariseRoute } from './summarise-route';
+import { totalsOf } from './totals';
+
+/** Raise it when a figure or the track changes: stored workouts are then analysed again. */
+export const ANALYSIS_VERSION = 1;
+
+/** The message is a reason fit for the import report. */
+export class NotAWorkout extends Error {}
+
+interface Options {
+  importedAt: number;
+  /** The user's choice, over the recording's. */
+  type?: Sport;
+  /** Of a workout that is already in the library, and so is never refused. */
+  id?: string;
+}
+
+/** Cleans, measures and encodes a recording. Throws `NotAWorkout` where it is none. */
+export function prepareWorkout(recording: Recording, options: Options): PreparedWorkout {
+  const { points, ...recorded } = recording.indoor ? withoutPositions(recording) : recording;
+  const stored = points.length > 0 ? encodeRoute(points) : null;
+  // Measured as stored, so that a later analysis finds the same figures.
+  const fixes = cleanPoints(stored ? decodeRoute(stored) : points);
+
+  const sport = options.type ?? recorded.sport ?? guessFrom(recorded, fixes);
+  const type = sport ?? 'cycling';
+  const route = measureFixes(fixes, type);
+  const totals = totalsOf(recorded, route);
+
+  const knownId = options.id ?? recorded.healthId;
+  const refusal = knownId === undefined && refusalOf(recorded, sport, route !== null);
+  if (refusal) throw new NotAWorkout(refusal);
+
+  return {
+    summary: {
+      id: knownId ?? contentId(recorded, stored),
+      analysisVersion: ANALYSIS_VERSION,
+      importedAt: options.importedAt,
+      recorded,
+      type,
+      typeGuessed: !options.type && !recorded.sport,
+      start: recorded.start,
+      end: Math.max(recorded.start, recorded.end),
+      ...totals,
+      route: route && summariseRoute(route, type, totals.distanceM),
+    },
+    track: route && buildTrack(route),
+    route: stored,
+  };
+}
+
+/** A virtual world's positions are not stored, so what they measure is kept as the device's. */
+function withoutPositions(recording: Recording): Recording {
+  const route = measureRoute(recording.points, recording.sport ?? 'cycling');
+  const device = route ? totalsOf(recording, route) : recording.device;
+  return { ...recording, device, points: allocatePoints(0) };
+}
+
+function guessFrom(recorded: RecordingFacts, fixes: Fixes): Sport | null {
+  if (fixes.length > 1) return guessSport(fixes);
+  const { distanceM, durationS } = totalsOf(recorded, null);
+  return sportOfSpeeds(distanceM / durationS);
+}
+
+function refusalOf(recorded: RecordingFacts, sport: Sport | null, hasRoute: boolean): string | null {
+  const { distanceM, durationS } = recorded.device;
+  if (!Number.isFinite(recorded.start + recorded.end)) return 'It does not say when it was recorded.';
+  if (!sport) return 'It names no sport, and moves at the speed of a car or a train.';
+  if (hasRoute || distanceM) return null;
+  if (!recorded.sport) return 'It names no sport, and has no route or distance to tell one from.';
+  if (!durationS && !(recorded.end > recorded.start)) return 'It has no route, distance or duration.';
+  return null;
+}
+
+/** The same for the same recording, whatever its file is called. */
+function contentId(recorded: RecordingFacts, route: Uint8Array | null): string {
+  const { start, end, sport, name, device } = recorded;
+  const { distanceM, durationS, energyKcal, elevGainM } = device;
+  const content = [end, sport, name, distanceM, durationS, energyKcal, elevGainM, route && routeHash(route)];
+  const hash = hashBytes(strToU8(JSON.stringify(content)));
+  return `${Math.round(start / 1000).toString(36)}-${hash.toString(36)}`;
+}

@@ -1,0 +1,61 @@
+import { wrapLongitude, type Bounds } from '../geo/position';
+import { positionAt, type MeasuredRoute } from '../route/measured-route';
+import { indexAt } from '../route/series';
+import type { Sport } from '../workout/sport';
+import type { RouteSummary } from '../workout/summary';
+import { bestEfforts } from './best-efforts';
+import { explorerTiles } from './explorer-tiles';
+import { fastestDescent } from './fastest-descent';
+import { steepestClimb } from './steepest-climb';
+import { thumbnail } from './thumbnail';
+import { distanceScale } from './totals';
+
+/** Every fifth percentile. */
+const QUANTILE_STEPS = 20;
+const SAMPLES_PER_STEP = 10;
+
+/** `distanceM` is the workout's total, which may be the device's. */
+export function summariseRoute(route: MeasuredRoute, sport: Sport, distanceM: number): RouteSummary {
+  const last = route.length - 1;
+  return {
+    points: route.length,
+    segments: route.segmentStarts.length,
+    coveredS: (route.time[last] - route.time[0]) / 1000,
+    bounds: boundsOf(route),
+    first: positionAt(route, 0),
+    last: positionAt(route, last),
+    altitudeRangeM: route.altitudeSpans.length > 0 ? rangeOf(route.altitudeM) : null,
+    speedQuantilesMps: speedQuantiles(route),
+    steepestClimb: steepestClimb(route, sport),
+    fastestDescent: fastestDescent(route, sport),
+    bestEfforts: bestEfforts(route, sport, distanceScale(route, distanceM)),
+    tiles: explorerTiles(route),
+    thumbnail: thumbnail(route),
+  };
+}
+
+/** Passes over NaN. */
+function rangeOf(values: Float32Array | Float64Array): [min: number, max: number] {
+  let min = Infinity;
+  let max = -Infinity;
+  for (let i = 0; i < values.length; i++) {
+    const value = values[i];
+    if (value < min) min = value;
+    if (value > max) max = value;
+  }
+  return [min, max];
+}
+
+function boundsOf(route: MeasuredRoute): Bounds {
+  const [south, north] = rangeOf(route.lat);
+  const [west, east] = rangeOf(route.lon);
+  const shift = wrapLongitude(west) - west;
+  return [west + shift, south, Math.min(east, west + 360) + shift, north];
+}
+
+function speedQuantiles({ distanceM, speedMps, length }: MeasuredRoute): number[] {
+  const count = QUANTILE_STEPS * SAMPLES_PER_STEP + 1;
+  const spacingM = distanceM[length - 1] / count;
+  const speeds = new Float32Array(count).map((_, k) => speedMps[indexAt(distanceM, (k + 0.5) * spacingM)]).sort();
+  return Array.from({ length: QUANTILE_STEPS + 1 }, (_, k) => Math.round(speeds[k * SAMPLES_PER_STEP] * 100) / 100);
+}

@@ -1,0 +1,30 @@
+import { dropFixes, LINK, readFixes, type Fixes } from './fixes';
+import { findJumps, findSpikes, findStalls, findStrays, MAX_SPEED_MPS } from './glitches';
+import type { Points } from './points';
+import { sampledMedian } from './series';
+
+const GAP_M = 200;
+/** After a pause the device itself says that the way between was not part of the workout. */
+const GAP_AFTER_PAUSE_M = 100;
+/** In a sparse recording a gap is this many ordinary steps. */
+const GAP_STEPS = 6;
+const GAP_MS = 24 * 3600_000;
+
+/** Drops what the receiver got wrong and marks where the line breaks. The same for every sport. */
+export function cleanPoints(points: Points): Fixes {
+  const fixes = readFixes(points);
+  for (const find of [findSpikes, findStalls, findJumps]) dropFixes(fixes, find(fixes));
+  markGaps(fixes);
+  dropFixes(fixes, findStrays(fixes));
+  return fixes;
+}
+
+function markGaps({ time, stepM, link, length }: Fixes): void {
+  const sparseGapM = GAP_STEPS * sampledMedian(1, length, (i) => stepM[i]);
+  for (let i = 1; i < length; i++) {
+    const metres = stepM[i];
+    const ms = time[i] - time[i - 1];
+    const far = metres > sparseGapM && metres > (link[i] ? GAP_AFTER_PAUSE_M : GAP_M);
+    if (far || ms > GAP_MS || 1000 * metres > MAX_SPEED_MPS * ms) link[i] = LINK.broken;
+  }
+}

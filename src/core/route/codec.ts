@@ -1,0 +1,77 @@
+import { MAX_REPEATS, MAX_TOKEN_BYTES, readColumn, writeColumn } from './column-codec';
+import { hashBytes } from './hash';
+import { allocatePoints, type Points } from './points';
+
+// A stored route, little-endian:
+//
+//   "WRT" | version u8 | hash of the rest u32 | points u32 | resumes u32 | columns | resume indexes
+
+const MAGIC = [0x57, 0x52, 0x54];
+const VERSION = 1;
+const AT = { version: 3, hash: 4, points: 8, resumes: 12, columns: 16 };
+
+const COLUMNS = [
+  { name: 'time', scale: 1, steady: true },
+  { name: 'lat', scale: 1e6, steady: true },
+  { name: 'lon', scale: 1e6, steady: true },
+  { name: 'altitudeM', scale: 10, steady: false },
+  { name: 'speedMps', scale: 100, steady: false },
+  { name: 'accuracyM', scale: 10, steady: false },
+] as const;
+const RESUMES = { scale: 1, steady: false };
+
+const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+
+/** Keeps milliseconds, millionths of a degree (11 cm), decimetres and centimetres a second. */
+export function encodeRoute(points: Points): Uint8Array {
+  const { length, resumes } = points;
+  const room = new Uint8Array(
+    AT.columns + (length * COLUMNS.length + resumes.length) * MAX_TOKEN_BYTES,
+  );
+  let offset = AT.columns;
+  for (const column of COLUMNS) {
+    offset = writeColumn(points[column.name].subarray(0, length), column, room, offset);
+  }
+  offset = writeColumn(Float64Array.from(resumes), RESUMES, room, offset);
+
+  const bytes = room.slice(0, offset);
+  const header = viewOf(bytes);
+  bytes.set([...MAGIC, VERSION]);
+  header.setUint32(AT.points, length, true);
+  header.setUint32(AT.resumes, resumes.length, true);
+  header.setUint32(AT.hash, hashBytes(bytes.subarray(AT.points)), true);
+  return bytes;
+}
+
+/** Tells the contents of encoded routes apart. */
+export function routeHash(bytes: Uint8Array): number {
+  return viewOf(bytes).getUint32(AT.hash, true);
+}
+
+export function decodeRoute(bytes: Uint8Array): Points {
+  if (bytes.length < AT.columns || MAGIC.some((byte, i) => bytes[i] !== byte)) {
+    throw new Error('This is not a stored route.');
+  }
+  if (bytes[AT.version] > VERSION) {
+    throw new Error('This route was stored by a newer version of the app.');
+  }
+  const header = viewOf(bytes);
+  const length = header.getUint32(AT.points, true);
+  const resumeCount = header.getUint32(AT.resumes, true);
+  const damaged = () => new Error('The stored route is damaged.');
+  const mostValues = (bytes.length * MAX_REPEATS) / 2;
+  if (
+    length * COLUMNS.length + resumeCount > mostValues ||
+    routeHash(bytes) !== hashBytes(bytes.subarray(AT.points))
+  ) {
+    throw damaged();
+  }
+
+  const points = allocatePoints(length);
+  let offset = AT.columns;
+  for (const column of COLUMNS) offset = readColumn(points[column.name], column, bytes, offset);
+  const resumes = new Float64Array(resumeCount);
+  if (readColumn(resumes, RESUMES, bytes, offset) !== bytes.length) throw damaged();
+  points.resumes = Array.from(resumes);
+  return points;
+}

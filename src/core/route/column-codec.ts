@@ -1,0 +1,103 @@
+// A column of numbers as varint tokens:
+//
+//   0, n   the previous token n more times, n being one byte
+//   1      unknown
+//   2...   the value's difference from its prediction, zigzag-coded, plus 2
+
+const REPEAT = 0;
+const UNKNOWN = 1;
+const FIRST_DIFFERENCE = 2;
+export const MAX_REPEATS = 255;
+
+/** Larger values count as unknown, which keeps every token an exact integer of at most 8 bytes. */
+const MAX_STEPS = 2 ** 48;
+export const MAX_TOKEN_BYTES = 8;
+
+export interface ColumnCoding {
+  /** Values are rounded to 1 / scale. */
+  scale: number;
+  /** Predict that the last change continues, instead of that the value stays. */
+  steady: boolean;
+}
+
+type Column = Float32Array | Float64Array;
+
+/** Returns the offset after the column. */
+export function writeColumn(
+  values: Column,
+  { scale, steady }: ColumnCoding,
+  bytes: Uint8Array,
+  offset: number,
+): number {
+  const { length } = values;
+  let previous = 0;
+  let change = 0;
+  let lastToken = REPEAT;
+  let repeats = 0;
+  for (let i = 0; i < length; i++) {
+    const steps = Math.floor(values[i] * scale + 0.5);
+    let token = UNKNOWN;
+    if (steps < MAX_STEPS && steps > -MAX_STEPS) {
+      const difference = steps - previous - change;
+      token = (difference < 0 ? -2 * difference - 1 : 2 * difference) + FIRST_DIFFERENCE;
+      if (steady) change = steps - previous;
+      previous = steps;
+    }
+
+    repeats = token === lastToken && repeats < MAX_REPEATS ? repeats + 1 : 0;
+    lastToken = token;
+    if (repeats > 2) {
+      bytes[offset - 1] = repeats;
+    } else if (repeats === 2) {
+      // The first repeat was written out in full. Take it back.
+      do offset--;
+      while (bytes[offset - 1] > 127);
+      bytes[offset++] = REPEAT;
+      bytes[offset++] = repeats;
+    } else {
+      for (; token > 127; token = Math.floor(token / 128)) bytes[offset++] = token | 128;
+      bytes[offset++] = token;
+    }
+  }
+  return offset;
+}
+
+/** Fills `values` and returns the offset after the column, which is past the end if bytes ran out. */
+export function readColumn(
+  values: Column,
+  { scale, steady }: ColumnCoding,
+  bytes: Uint8Array,
+  offset: number,
+): number {
+  const { length } = values;
+  let previous = 0;
+  let change = 0;
+  let token = UNKNOWN;
+  let difference = 0;
+  let repeats = 0;
+  for (let i = 0; i < length; i++) {
+    if (repeats > 0) {
+      repeats--;
+    } else {
+      let byte = bytes[offset++];
+      if (byte === REPEAT) {
+        repeats = bytes[offset++] - 1;
+      } else {
+        token = byte & 127;
+        for (let weight = 128; byte > 127; weight *= 128) {
+          byte = bytes[offset++];
+          token += (byte & 127) * weight;
+        }
+        difference = token & 1 ? (1 - token) / 2 : token / 2 - 1;
+      }
+    }
+    if (token === UNKNOWN) {
+      values[i] = NaN;
+    } else {
+      previous += change + difference;
+      if (steady) change += difference;
+      values[i] = previous / scale;
+    }
+  }
+  return offset;
+}

@@ -1,0 +1,114 @@
+import { distanceM } from '../geo/distance';
+import type { Points } from './points';
+
+const MAX_ACCURACY_M = 50;
+
+/** How a fix follows the one before it. The highest survives when fixes between them are dropped. */
+export const LINK = { recorded: 0, resumed: 1, broken: 2 };
+
+/** The working copy that cleaning shortens in place. Times strictly ascend. */
+export interface Fixes {
+  length: number;
+  time: Float64Array;
+  lat: Float64Array;
+  lon: Float64Array;
+  altitudeM: Float32Array;
+  deviceSpeedMps: Float32Array;
+  link: Uint8Array;
+  /** From the fix before. */
+  stepM: Float64Array;
+}
+
+/** The points that have a time, a place and good enough accuracy, in an order that time allows. */
+export function readFixes(points: Points): Fixes {
+  const { length } = points;
+  const fixes: Fixes = {
+    length,
+    time: points.time.slice(0, length),
+    lat: points.lat.slice(0, length),
+    lon: points.lon.slice(0, length),
+    altitudeM: points.altitudeM.slice(0, length),
+    deviceSpeedMps: points.speedMps.slice(0, length),
+    link: new Uint8Array(length),
+    stepM: new Float64Array(length),
+  };
+  for (const i of points.resumes) fixes.link[i] = LINK.resumed;
+
+  const { time, lat, lon, stepM } = fixes;
+  const { accuracyM } = points;
+  const unusable: number[] = [];
+  let latest = -Infinity;
+  let inOrder = true;
+  for (let i = 0; i < length; i++) {
+    const y = lat[i];
+    const x = lon[i];
+    const accuracy = accuracyM[i];
+    if (i > 0) stepM[i] = distanceM(lat[i - 1], lon[i - 1], y, x);
+    const placed = y >= -90 && y <= 90 && x >= -360 && x <= 360 && (x !== 0 || y !== 0);
+    const timed = time[i] < Infinity && time[i] !== latest;
+    if (placed && timed && !(accuracy < 0 || accuracy > MAX_ACCURACY_M)) {
+      if (time[i] < latest) inOrder = false;
+      latest = time[i];
+    } else {
+      unusable.push(i);
+    }
+  }
+  dropFixes(fixes, unusable);
+  if (!inOrder) dropFixes(fixes, outOfOrder(fixes));
+  return fixes;
+}
+
+/** All but the longest subsequence that ascends in time, so that one wild time costs one fix. */
+function outOfOrder({ time, length }: Fixes): number[] {
+  const lastOfLength: number[] = [];
+  const before = new Int32Array(length);
+  for (let i = 0; i < length; i++) {
+    let low = 0;
+    let high = lastOfLength.length;
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (time[lastOfLength[middle]] < time[i]) low = middle + 1;
+      else high = middle;
+    }
+    if (time[lastOfLength[low]] === time[i]) continue;
+    before[i] = low > 0 ? lastOfLength[low - 1] : -1;
+    lastOfLength[low] = i;
+  }
+  const dropped: number[] = [];
+  let kept = lastOfLength[lastOfLength.length - 1];
+  for (let i = length - 1; i >= 0; i--) {
+    if (i === kept) kept = before[i];
+    else dropped.push(i);
+  }
+  return dropped.reverse();
+}
+
+export function metresBetween({ lat, lon }: Fixes, a: number, b: number): number {
+  return distanceM(lat[a], lon[a], lat[b], lon[b]);
+}
+
+/** In a straight line, in metres a second. */
+export function speedBetween(fixes: Fixes, a: number, b: number): number {
+  return (1000 * metresBetween(fixes, a, b)) / Math.abs(fixes.time[b] - fixes.time[a]);
+}
+
+/** From the fix before, in metres a second. */
+export function stepSpeed({ stepM, time }: Fixes, i: number): number {
+  return (1000 * stepM[i]) / (time[i] - time[i - 1]);
+}
+
+/** Takes out the fixes at these ascending indexes. */
+export function dropFixes(fixes: Fixes, dropped: number[]): void {
+  const { time, lat, lon, altitudeM, deviceSpeedMps, link, stepM, length } = fixes;
+  const columns = [time, lat, lon, altitudeM, deviceSpeedMps, link, stepM];
+  dropped.forEach((index, k) => {
+    const from = index + 1;
+    const to = dropped[k + 1] ?? length;
+    if (from < length && link[index] > link[from]) link[from] = link[index];
+    if (from === to) return;
+    const target = index - k;
+    for (const column of columns) column.copyWithin(target, from, to);
+    stepM[target] = target > 0 ? metresBetween(fixes, target - 1, target) : 0;
+  });
+  fixes.length -= dropped.length;
+}

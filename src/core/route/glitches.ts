@@ -1,0 +1,107 @@
+import { LINK, metresBetween, speedBetween, stepSpeed, type Fixes } from './fixes';
+import type { Span } from './series';
+
+// Each finder returns the ascending indexes of the fixes to drop.
+
+export const MAX_SPEED_MPS = 40;
+/** So many fixes that agree with each other are a real place, however the device got there. */
+const TRUSTED_RUN = 10;
+const LONGEST_SPIKE = 8;
+/** Shorter steps are within a receiver's ordinary scatter. */
+const LEAP_M = 12;
+
+/** The fixes where the position froze before it caught up in one step. */
+export function findStalls(fixes: Fixes): number[] {
+  const { stepM, length } = fixes;
+  const stalled: number[] = [];
+  for (let i = 2; i < length - 1; i++) {
+    if (stepM[i] < LEAP_M || stepM[i] < 4 * stepM[i - 1]) continue;
+    const onward = stepSpeed(fixes, i + 1);
+    if (stepSpeed(fixes, i) < 1.5 * onward) continue;
+    let from = i - 1;
+    while (
+      from > 0 &&
+      stepSpeed(fixes, from) < onward / 3 &&
+      speedBetween(fixes, from, i) > 1.1 * onward
+    ) {
+      from--;
+    }
+    for (let k = Math.max(from, stalled.at(-1) ?? 0) + 1; k < i; k++) stalled.push(k);
+  }
+  return stalled;
+}
+
+/** The few fixes between a leap away from the route and a leap back to it. */
+export function findSpikes(fixes: Fixes): number[] {
+  const { stepM, length } = fixes;
+  const leaps = (i: number, from: number) =>
+    stepM[i] > LEAP_M &&
+    (from < 1 || from >= length || stepSpeed(fixes, i) > 2 * stepSpeed(fixes, from) + 1);
+  const spikes: number[] = [];
+  for (let away = 1; away < length - 1; away++) {
+    if (stepM[away] <= LEAP_M || !leaps(away, away - 1)) continue;
+    for (let back = away + 1; back < length && back <= away + LONGEST_SPIKE; back++) {
+      if (!leaps(back, back + 1)) continue;
+      const slowerLeap = Math.min(stepSpeed(fixes, away), stepSpeed(fixes, back));
+      const returns = metresBetween(fixes, away - 1, back) < metresBetween(fixes, away - 1, back - 1) + stepM[back] / 4;
+      if (!returns || speedBetween(fixes, away - 1, back) > slowerLeap / 2) continue;
+      while (away < back) spikes.push(away++);
+      break;
+    }
+  }
+  return spikes;
+}
+
+/**
+ * The fixes that could be reached only at an impossible speed. Judged outwards from the longest
+ * stretch without a jump, so that a bad first fix costs nothing else.
+ */
+export function findJumps(fixes: Fixes): number[] {
+  const runs = runsWithoutJump(fixes);
+  if (runs.length === 1) return [];
+  const size = ([from, to]: Span) => to - from;
+  const longest = runs.reduce((a, b) => (size(b) > size(a) ? b : a));
+  const trusted = new Uint8Array(fixes.length);
+  for (const run of runs) if (size(run) >= TRUSTED_RUN) trusted.fill(1, ...run);
+
+  const walk = (start: number, direction: number) => {
+    const jumps: number[] = [];
+    for (let kept = start, i = start + direction; i >= 0 && i < fixes.length; i += direction) {
+      if (trusted[i] || speedBetween(fixes, kept, i) <= MAX_SPEED_MPS) kept = i;
+      else jumps.push(i);
+    }
+    return jumps;
+  };
+  return walk(longest[0], -1).reverse().concat(walk(longest[1] - 1, 1));
+}
+
+function runsWithoutJump({ stepM, time, length }: Fixes): Span[] {
+  const runs: Span[] = [];
+  let from = 0;
+  for (let i = 1; i < length; i++) {
+    if (1000 * stepM[i] <= MAX_SPEED_MPS * (time[i] - time[i - 1])) continue;
+    runs.push([from, i]);
+    from = i;
+  }
+  runs.push([from, length]);
+  return runs;
+}
+
+/** Shorter lines are a stale fix or a moment's reception on a train. */
+const SHORTEST_LINE_M = 10;
+
+/** The fixes of lines that go nowhere. A recording that never moves keeps its first. */
+export function findStrays({ link, stepM, length }: Fixes): number[] {
+  const strays: Span[] = [];
+  let lines = 0;
+  for (let from = 0, to = 1; from < length; from = to++) {
+    let metres = 0;
+    for (; to < length && link[to] !== LINK.broken; to++) metres += stepM[to];
+    if (metres < SHORTEST_LINE_M) strays.push([from, to]);
+    else lines++;
+  }
+  const spared = lines === 0 ? strays.find(([from, to]) => to - from > 1) : null;
+  return strays
+    .filter((span) => span !== spared)
+    .flatMap(([from, to]) => Array.from({ length: to - from }, (_, k) => from + k));
+}

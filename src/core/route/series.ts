@@ -1,0 +1,39 @@
+/** Enough for a median that is good to a few percent. */
+const SAMPLES = 300;
+
+/** The median of `valueAt` over an even sample of `[from, to)`, passing over NaN; 0 if none. */
+export function sampledMedian(from: number, to: number, valueAt: (i: number) => number): number {
+  const count = Math.max(0, Math.min(SAMPLES, to - from));
+  const values = new Float64Array(count);
+  let known = 0;
+  for (let k = 0; k < count; k++) {
+    const value = valueAt(from + Math.floor((k * (to - from)) / count));
+    if (!Number.isNaN(value)) values[known++] = value;
+  }
+  return known > 0 ? values.subarray(0, known).sort()[known >> 1] : 0;
+}
+
+/** The first index whose value is at least `target`, or the last index where none is. */
+export function indexAt(ascending: ArrayLike<number>, target: number): number {
+  let low = 0;
+  let high = ascending.length - 1;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (ascending[middle] < target) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** `ys` where `xs` equals `x`, which lies between the points `i - 1` and `i`. */
+export function interpolate(xs: ArrayLike<number>, ys: ArrayLike<number>, i: number, x: number) {
+  if (i === 0 || x >= xs[i]) return ys[i];
+  return ys[i - 1] + ((ys[i] - ys[i - 1]) * (x - xs[i - 1])) / (xs[i] - xs[i - 1]);
+}
+
+/** `[from, to)`. */
+export type Span = [from: number, to: number];
+
+export function segmentsOf(route: { segmentStarts: number[]; length: number }): Span[] {
+  return route.segmentStarts.map((from, k, starts) => [from, starts[k + 1] ?? route.length]);
+}
