@@ -24,8 +24,14 @@ export function bestEfforts(route: MeasuredRoute, sport: Sport, scale: number): 
   const totalM = route.distanceM[route.length - 1] * scale;
   return EFFORTS[sport]
     .filter(({ distanceM }) => distanceM <= totalM)
-    .map(({ distanceM }) => ({ distanceM, seconds: shortestTime(route.distanceM, route.time, distanceM / scale) / 1000 }))
-    .filter(({ distanceM, seconds }) => seconds < Infinity && distanceM / seconds <= LIMITS[sport].averageMps);
+    .map(({ distanceM }) => ({
+      distanceM,
+      seconds: shortestTime(route.distanceM, route.time, distanceM / scale) / 1000,
+    }))
+    .filter(
+      ({ distanceM, seconds }) =>
+        seconds < Infinity && distanceM / seconds <= LIMITS[sport].averageMps,
+    );
 }
 
 /** Speed is constant between fixes, so the best stretch starts or ends on one. */

@@ -18,7 +18,7 @@ export function explorerTiles(route: MeasuredRoute): number[] {
   const yAt = (i: number) => mercatorY(lat[i]) * TILES_ACROSS;
 
   for (const [from, to] of segmentsOf(route)) {
-    for (let i = from; i < to; ) {
+    for (let i = from; i < to;) {
       const x = Math.floor(xAt(i));
       const y = Math.floor(yAt(i));
       visit(x, y);
@@ -35,7 +35,13 @@ export function explorerTiles(route: MeasuredRoute): number[] {
 }
 
 /** A step between two fixes can cut the corner of a tile that holds neither. */
-function visitCrossed(x0: number, y0: number, x1: number, y1: number, visit: (x: number, y: number) => void) {
+function visitCrossed(
+  x0: number,
+  y0: number,
+  x1: number,
+  y1: number,
+  visit: (x: number, y: number) => void,
+) {
   let x = Math.floor(x0);
   let y = Math.floor(y0);
   const edges = Math.abs(Math.floor(x1) - x) + Math.abs(Math.floor(y1) - y);

@@ -18,7 +18,8 @@ export function fastestDescent(route: MeasuredRoute, sport: Sport): Descent | nu
       const run = distanceM[last] - distanceM[first];
       const mps = (1000 * run) / ms;
       if (ms < HELD_MS || mps <= best.mps || mps > LIMITS[sport].topMps) continue;
-      if (altitudeM[last] - altitudeM[first] <= DESCENT_GRADE * run) best = { mps, middle: (first + last) >> 1 };
+      if (altitudeM[last] - altitudeM[first] <= DESCENT_GRADE * run)
+        best = { mps, middle: (first + last) >> 1 };
     }
   }
   return best.mps > 0 ? { mps: best.mps, ...positionAt(route, best.middle) } : null;

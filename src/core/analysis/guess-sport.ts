@@ -19,7 +19,8 @@ export function guessSport(fixes: Fixes): Sport | null {
   for (let from = 0, to; from < fixes.length - 1; from = to) {
     to = indexAt(time, time[from] + STRETCH_MS);
     const mps = speedBetween(fixes, from, to);
-    if (mps > MOVING_MPS && !link.subarray(from + 1, to + 1).includes(LINK.broken)) speeds.push(mps);
+    if (mps > MOVING_MPS && !link.subarray(from + 1, to + 1).includes(LINK.broken))
+      speeds.push(mps);
   }
   speeds.sort((a, b) => a - b);
   const quantile = (share: number) => speeds[Math.floor(share * speeds.length)] ?? 0;

@@ -29,10 +29,21 @@ interface Options {
 
 /** Cleans, measures and encodes a recording. Throws `NotAWorkout` where it is none. */
 export function prepareWorkout(recording: Recording, options: Options): PreparedWorkout {
+  const steps = prepareInSteps(recording, options);
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
+/** `prepareWorkout`, pausing between stages for a caller that shares its thread with the screen. */
+export function* prepareInSteps(recording: Recording, options: Options): Generator<void, PreparedWorkout> {
   const { points, ...recorded } = recording.indoor ? withoutPositions(recording) : recording;
   const stored = points.length > 0 ? encodeRoute(points) : null;
+  yield;
   // Measured as stored, so that a later analysis finds the same figures.
   const fixes = cleanPoints(stored ? decodeRoute(stored) : points);
+  yield;
 
   const sport = options.type ?? recorded.sport ?? guessFrom(recorded, fixes);
   const type = sport ?? 'cycling';
@@ -42,6 +53,9 @@ export function prepareWorkout(recording: Recording, options: Options): Prepared
   const knownId = options.id ?? recorded.healthId;
   const refusal = knownId === undefined && refusalOf(recorded, sport, route !== null);
   if (refusal) throw new NotAWorkout(refusal);
+  yield;
+  const routeSummary = route && summariseRoute(route, type, totals.distanceM);
+  yield;
 
   return {
     summary: {
@@ -54,7 +68,7 @@ export function prepareWorkout(recording: Recording, options: Options): Prepared
       start: recorded.start,
       end: Math.max(recorded.start, recorded.end),
       ...totals,
-      route: route && summariseRoute(route, type, totals.distanceM),
+      route: routeSummary,
     },
     track: route && buildTrack(route),
     route: stored,
@@ -74,13 +88,19 @@ function guessFrom(recorded: RecordingFacts, fixes: Fixes): Sport | null {
   return sportOfSpeeds(distanceM / durationS);
 }
 
-function refusalOf(recorded: RecordingFacts, sport: Sport | null, hasRoute: boolean): string | null {
+function refusalOf(
+  recorded: RecordingFacts,
+  sport: Sport | null,
+  hasRoute: boolean,
+): string | null {
   const { distanceM, durationS } = recorded.device;
-  if (!Number.isFinite(recorded.start + recorded.end)) return 'It does not say when it was recorded.';
+  if (!Number.isFinite(recorded.start + recorded.end))
+    return 'It does not say when it was recorded.';
   if (!sport) return 'It names no sport, and moves at the speed of a car or a train.';
   if (hasRoute || distanceM) return null;
   if (!recorded.sport) return 'It names no sport, and has no route or distance to tell one from.';
-  if (!durationS && !(recorded.end > recorded.start)) return 'It has no route, distance or duration.';
+  if (!durationS && !(recorded.end > recorded.start))
+    return 'It has no route, distance or duration.';
   return null;
 }
 
@@ -88,7 +108,16 @@ function refusalOf(recorded: RecordingFacts, sport: Sport | null, hasRoute: bool
 function contentId(recorded: RecordingFacts, route: Uint8Array | null): string {
   const { start, end, sport, name, device } = recorded;
   const { distanceM, durationS, energyKcal, elevGainM } = device;
-  const content = [end, sport, name, distanceM, durationS, energyKcal, elevGainM, route && routeHash(route)];
+  const content = [
+    end,
+    sport,
+    name,
+    distanceM,
+    durationS,
+    energyKcal,
+    elevGainM,
+    route && routeHash(route),
+  ];
   const hash = hashBytes(strToU8(JSON.stringify(content)));
   return `${Math.round(start / 1000).toString(36)}-${hash.toString(36)}`;
 }

@@ -20,11 +20,16 @@ export function steepestClimb(route: MeasuredRoute, sport: Sport): Climb | null 
       const run = distanceM[last] - distanceM[first];
       const rise = altitudeM[last] - altitudeM[first];
       if (run < CLIMB_M || rise <= best.grade * run || rise > maxGrade * run) continue;
-      if (rise <= verticalMps * (movingS[last] - movingS[first])) best = { grade: rise / run, first, last };
+      if (rise <= verticalMps * (movingS[last] - movingS[first]))
+        best = { grade: rise / run, first, last };
     }
   }
   const { grade, first, last } = best;
   if (last === 0) return null;
   const middle = indexAt(distanceM, (distanceM[first] + distanceM[last]) / 2);
-  return { pct: 100 * grade, gainM: altitudeM[last] - altitudeM[first], ...positionAt(route, middle) };
+  return {
+    pct: 100 * grade,
+    gainM: altitudeM[last] - altitudeM[first],
+    ...positionAt(route, middle),
+  };
 }

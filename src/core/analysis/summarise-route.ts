@@ -15,7 +15,11 @@ const QUANTILE_STEPS = 20;
 const SAMPLES_PER_STEP = 10;
 
 /** `distanceM` is the workout's total, which may be the device's. */
-export function summariseRoute(route: MeasuredRoute, sport: Sport, distanceM: number): RouteSummary {
+export function summariseRoute(
+  route: MeasuredRoute,
+  sport: Sport,
+  distanceM: number,
+): RouteSummary {
   const last = route.length - 1;
   return {
     points: route.length,
@@ -56,6 +60,11 @@ function boundsOf(route: MeasuredRoute): Bounds {
 function speedQuantiles({ distanceM, speedMps, length }: MeasuredRoute): number[] {
   const count = QUANTILE_STEPS * SAMPLES_PER_STEP + 1;
   const spacingM = distanceM[length - 1] / count;
-  const speeds = new Float32Array(count).map((_, k) => speedMps[indexAt(distanceM, (k + 0.5) * spacingM)]).sort();
-  return Array.from({ length: QUANTILE_STEPS + 1 }, (_, k) => Math.round(speeds[k * SAMPLES_PER_STEP] * 100) / 100);
+  const speeds = new Float32Array(count)
+    .map((_, k) => speedMps[indexAt(distanceM, (k + 0.5) * spacingM)])
+    .sort();
+  return Array.from(
+    { length: QUANTILE_STEPS + 1 },
+    (_, k) => Math.round(speeds[k * SAMPLES_PER_STEP] * 100) / 100,
+  );
 }

@@ -29,6 +29,8 @@ export function thumbnail(route: MeasuredRoute): string {
   const scale = SIZE / (Math.max(x.extent, y.extent) || 1);
   const place = (value: number, middle: number) => Math.round(SIZE / 2 + (value - middle) * scale);
   return lines
-    .map((line) => `M${line.map(([a, b]) => `${place(a, x.middle)} ${place(b, y.middle)}`).join(' ')}`)
+    .map(
+      (line) => `M${line.map(([a, b]) => `${place(a, x.middle)} ${place(b, y.middle)}`).join(' ')}`,
+    )
     .join('');
 }

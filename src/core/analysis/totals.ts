@@ -13,12 +13,16 @@ const MAX_DURATION_S = 60 * 24 * 3600;
 export function totalsOf({ device, start, end }: RecordingFacts, route: MeasuredRoute | null) {
   const elapsedS = (end - start) / 1000;
   const durationS =
-    sane(device.durationS, MAX_DURATION_S) || route?.movingS[route.length - 1] || sane(elapsedS, MAX_DURATION_S) || 0;
+    sane(device.durationS, MAX_DURATION_S) ||
+    route?.movingS[route.length - 1] ||
+    sane(elapsedS, MAX_DURATION_S) ||
+    0;
   const judgedS = Math.max(SHORTEST_JUDGED_S, durationS, sane(elapsedS, MAX_DURATION_S) ?? 0);
   const deviceGainM = sane(device.elevGainM, MAX_ASCENT_MPS * judgedS);
   return {
     durationS,
-    distanceM: sane(device.distanceM, MAX_SPEED_MPS * judgedS) || (route?.distanceM[route.length - 1] ?? 0),
+    distanceM:
+      sane(device.distanceM, MAX_SPEED_MPS * judgedS) || (route?.distanceM[route.length - 1] ?? 0),
     energyKcal: sane(device.energyKcal, MAX_KCAL_PER_S * judgedS) || null,
     // Devices without an altimeter write an ascent of 0.
     elevGainM: deviceGainM || ((route && ascentAndDescent(route)?.ascentM) ?? deviceGainM),

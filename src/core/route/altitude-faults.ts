@@ -31,7 +31,9 @@ export function forgetFalseAltitudes({ altitudeM, length }: Heights): void {
     if (altitude !== 0) continue;
     const from = i;
     while (i + 1 < length && altitudeM[i + 1] === 0) i++;
-    const besideShore = [from - 1, i + 1].some((k) => k < length && Math.abs(altitudeM[k]) < SHORE_M);
+    const besideShore = [from - 1, i + 1].some(
+      (k) => k < length && Math.abs(altitudeM[k]) < SHORE_M,
+    );
     if (!besideShore) altitudeM.fill(NaN, from, i + 1);
   }
 }
@@ -70,7 +72,12 @@ export function bridgeDropouts({ time, altitudeM }: Heights, [from, to]: Span): 
  * Splits a line into the stretches over which altitude is known and continuous: it has no step that
  * the horizontal move cannot explain, whether in one fix or spread over several seconds.
  */
-export function continuousSpans(heights: Heights, [from, to]: Span, noiseM: number, maxGrade: number): Span[] {
+export function continuousSpans(
+  heights: Heights,
+  [from, to]: Span,
+  noiseM: number,
+  maxGrade: number,
+): Span[] {
   const { time, distanceM, altitudeM } = heights;
   const allowedM = STEP_M + STEP_NOISES * noiseM;
   const run = (a: number, b: number) => distanceM[b] - distanceM[a];

@@ -27,7 +27,13 @@ export function measureAltitude(heights: Heights, segments: Span[], maxGrade: nu
   const slopePct = altitudeM.slice();
   for (const span of spans) {
     smooth(heights, span, reachM, altitudeM);
-    measureSlope(heights.distanceM, altitudeM, span, Math.max(MIN_SLOPE_RUN_M / 2, reachM), slopePct);
+    measureSlope(
+      heights.distanceM,
+      altitudeM,
+      span,
+      Math.max(MIN_SLOPE_RUN_M / 2, reachM),
+      slopePct,
+    );
   }
   return { altitudeM, slopePct, altitudeSpans: spans, altitudeNoiseM: noiseM };
 }

@@ -43,7 +43,9 @@ export function findSpikes(fixes: Fixes): number[] {
     for (let back = away + 1; back < length && back <= away + LONGEST_SPIKE; back++) {
       if (!leaps(back, back + 1)) continue;
       const slowerLeap = Math.min(stepSpeed(fixes, away), stepSpeed(fixes, back));
-      const returns = metresBetween(fixes, away - 1, back) < metresBetween(fixes, away - 1, back - 1) + stepM[back] / 4;
+      const returns =
+        metresBetween(fixes, away - 1, back) <
+        metresBetween(fixes, away - 1, back - 1) + stepM[back] / 4;
       if (!returns || speedBetween(fixes, away - 1, back) > slowerLeap / 2) continue;
       while (away < back) spikes.push(away++);
       break;
@@ -72,7 +74,9 @@ export function findJumps(fixes: Fixes): number[] {
     }
     return jumps;
   };
-  return walk(longest[0], -1).reverse().concat(walk(longest[1] - 1, 1));
+  return walk(longest[0], -1)
+    .reverse()
+    .concat(walk(longest[1] - 1, 1));
 }
 
 function runsWithoutJump({ stepM, time, length }: Fixes): Span[] {

@@ -3,7 +3,7 @@ export function hashBytes(bytes: Uint8Array): number {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const lastWord = bytes.length - 4;
   let hash = bytes.length;
-  for (let i = 0; i < bytes.length; ) {
+  for (let i = 0; i < bytes.length;) {
     const isWord = i <= lastWord;
     hash = Math.imul(hash ^ (isWord ? view.getInt32(i, true) : bytes[i]), 0x9e3779b1);
     hash ^= hash >>> 15;
