@@ -37,7 +37,10 @@ export function prepareWorkout(recording: Recording, options: Options): Prepared
 }
 
 /** `prepareWorkout`, pausing between stages for a caller that shares its thread with the screen. */
-export function* prepareInSteps(recording: Recording, options: Options): Generator<void, PreparedWorkout> {
+export function* prepareInSteps(
+  recording: Recording,
+  options: Options,
+): Generator<void, PreparedWorkout> {
   const { points, ...recorded } = recording.indoor ? withoutPositions(recording) : recording;
   const stored = points.length > 0 ? encodeRoute(points) : null;
   yield;
