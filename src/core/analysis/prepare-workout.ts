@@ -1,5 +1,4 @@
 import { strToU8 } from 'fflate';
-import { buildTrack } from '../heat/track';
 import { cleanPoints } from '../route/clean';
 import { decodeRoute, encodeRoute, routeHash } from '../route/codec';
 import type { Fixes } from '../route/fixes';
@@ -73,7 +72,7 @@ export function* prepareInSteps(
       ...totals,
       route: routeSummary,
     },
-    track: route && buildTrack(route),
+    track: null,
     route: stored,
   };
 }
