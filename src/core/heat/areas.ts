@@ -1,0 +1,73 @@
+import type { Bounds } from '../geo/position';
+import type { Summary } from '../workout/summary';
+
+type Located = Pick<Summary, 'route'>;
+
+const CELL_DEGREES = 0.25;
+const COLUMNS = 360 / CELL_DEGREES;
+/** On each side, this share of the busiest area's routes may reach out of it. */
+const OUTLIERS = 0.1;
+
+const boundsOf = (workouts: readonly Located[]) =>
+  workouts.flatMap(({ route }) => (route ? [route.bounds] : []));
+
+function shiftNear([west, south, east, north]: Bounds, lon: number): Bounds {
+  const shift = Math.round((lon - (west + east) / 2) / 360) * 360;
+  return [west + shift, south, east + shift, north];
+}
+
+function enclose(all: Bounds[], outliers: number): Bounds {
+  const skipped = Math.floor(all.length * outliers);
+  const side = (index: number) => Float64Array.from(all, (bounds) => bounds[index]).sort();
+  const last = all.length - 1 - skipped;
+  return [side(0)[skipped], side(1)[skipped], side(2)[last], side(3)[last]];
+}
+
+/** Where most workouts are, without the few that go far. Null where none has a route. */
+export function busiestArea(workouts: readonly Located[]): Bounds | null {
+  const cells = new Map<number, Bounds[]>();
+  const keyOf = (column: number, row: number) => row * COLUMNS + ((column + COLUMNS) % COLUMNS);
+  for (const bounds of boundsOf(workouts)) {
+    const [west, south, east, north] = shiftNear(bounds, 180);
+    const column = Math.floor((west + east) / 2 / CELL_DEGREES);
+    const key = keyOf(column, Math.floor(((south + north) / 2 + 90) / CELL_DEGREES));
+    const cell = cells.get(key);
+    if (cell) cell.push(bounds);
+    else cells.set(key, [bounds]);
+  }
+
+  let busiest: Bounds[][] = [];
+  let most = 0;
+  for (const key of cells.keys()) {
+    const [column, row] = [key % COLUMNS, Math.floor(key / COLUMNS)];
+    const around = [-1, 0, 1].flatMap((down) =>
+      [-1, 0, 1].map((across) => cells.get(keyOf(column + across, row + down)) ?? []),
+    );
+    const count = around.reduce((sum, cell) => sum + cell.length, 0);
+    if (count > most) [busiest, most] = [around, count];
+  }
+  if (most === 0) return null;
+  const members = busiest.flat();
+  return enclose(
+    members.map((bounds) => shiftNear(bounds, members[0][0])),
+    OUTLIERS,
+  );
+}
+
+/** The narrowest box around every route, across the antimeridian where that is shorter. */
+export function wholeArea(workouts: readonly Located[]): Bounds | null {
+  const all = boundsOf(workouts).map((bounds) => shiftNear(bounds, 0));
+  if (all.length === 0) return null;
+  const middles = Float64Array.from(all, ([west, , east]) => (west + east) / 2).sort();
+  let widestGap = middles[0] + 360 - middles[middles.length - 1];
+  let westmost = middles[0];
+  for (let i = 1; i < middles.length; i++) {
+    const gap = middles[i] - middles[i - 1];
+    if (gap > widestGap) [widestGap, westmost] = [gap, middles[i]];
+  }
+  const centre = westmost + (360 - widestGap) / 2;
+  return enclose(
+    all.map((bounds) => shiftNear(bounds, centre)),
+    0,
+  );
+}

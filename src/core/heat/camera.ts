@@ -1,0 +1,51 @@
+import { latitudeOf, longitudeOf, mercatorX, mercatorY, WORLD_POINTS } from '../geo/mercator';
+import type { Bounds, Position } from '../geo/position';
+import type { Box } from './track';
+
+export const MAX_ZOOM = 18;
+
+export interface Camera extends Position {
+  zoom: number;
+}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** What a north-up map of this size in points shows. */
+export type Viewport = Camera & Size;
+
+/** Points at each edge of the map that something else covers. */
+export interface Insets {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+export const pointsPerWorld = (zoom: number) => WORLD_POINTS * 2 ** zoom;
+
+export function boxOf([west, south, east, north]: Bounds): Box {
+  return [mercatorX(west), mercatorY(north), mercatorX(east), mercatorY(south)];
+}
+
+/** `margin` is added on each side, as a share of the width or height. */
+export function viewBox({ lat, lon, zoom, width, height }: Viewport, margin = 0): Box {
+  const [x, y] = [mercatorX(lon), mercatorY(lat)];
+  const reach = (0.5 + margin) / pointsPerWorld(zoom);
+  return [x - width * reach, y - height * reach, x + width * reach, y + height * reach];
+}
+
+/** The closest camera that shows the bounds in the middle of what the insets leave free. */
+export function fitCamera(bounds: Bounds, size: Size, insets: Insets, maxZoom: number): Camera {
+  const [left, top, right, bottom] = boxOf(bounds);
+  const freeWidth = Math.max(size.width / 4, size.width - insets.left - insets.right);
+  const freeHeight = Math.max(size.height / 4, size.height - insets.top - insets.bottom);
+  const fitting = Math.min(freeWidth / (right - left), freeHeight / (bottom - top));
+  const zoom = Math.max(0, Math.min(maxZoom, Math.log2(fitting / WORLD_POINTS)));
+  const scale = pointsPerWorld(zoom);
+  const x = (left + right + (insets.right - insets.left) / scale) / 2;
+  const y = (top + bottom + (insets.bottom - insets.top) / scale) / 2;
+  return { lat: latitudeOf(y), lon: longitudeOf(x - Math.floor(x)), zoom };
+}

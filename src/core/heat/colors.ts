@@ -1,0 +1,153 @@
+import type { ColorMode, Palette, Preferences } from '../library/preferences';
+import { SPORTS, type Sport } from '../workout/sport';
+import type { Summary } from '../workout/summary';
+
+/** From a road used once to the most used. Lightness rises all the way, so hue is not needed. */
+const PALETTE_RAMPS: Record<Palette, string[]> = {
+  classic: ['#5b43c9', '#a93bd4', '#f5378c', '#ff8452', '#ffd27a', '#fffbea'],
+  fire: ['#a3260f', '#dd3d0e', '#ff7512', '#ffb02b', '#ffe680', '#fffdf0'],
+  ice: ['#2b4fc7', '#1f7cec', '#1cb0f4', '#5cdcf6', '#b5f4fa', '#ffffff'],
+  mono: ['#5f5b69', '#807c8a', '#a29fab', '#c4c2cb', '#e4e3e8', '#ffffff'],
+};
+const ELEVATION_RAMP = ['#5560e0', '#1fa3cf', '#35cf94', '#bfe04a', '#ffcf70', '#fff2ea'];
+const PACE_RAMP = ['#3f6df5', '#9a5cf0', '#f24f9f', '#ff9447', '#fff07a'];
+const SLOPE_COLORS = {
+  usual: { descent: '#3d8bff', climb: ['#2fd06a', '#ffe033', '#ff2e2e'] },
+  colorBlind: { descent: '#3d6bff', climb: ['#9fe0f2', '#ffe45e', '#e8500c'] },
+};
+
+/** Where altitude is unknown. */
+export const NEUTRAL_COLOR = '#8d8696';
+
+/** Slope, elevation and pace are each drawn in this many colours. */
+export const BANDS = 14;
+/** Bands of 1.5%, with edges at -6, 0, 6 and 12. */
+export const SLOPE_RANGE: Range = [-7.5, 13.5];
+
+export type Range = [low: number, high: number];
+
+export interface ColorScale {
+  mode: ColorMode;
+  palette: Palette;
+  colorBlindSlope: boolean;
+  /** Null where no workout has altitude. */
+  altitudeM: Range | null;
+  /** Whether any of the routes has no altitude. */
+  lacksAltitude: boolean;
+  /** The 5th and 95th percentile by distance, for each sport that has a route. */
+  speedMps: Partial<Record<Sport, Range>>;
+}
+
+type Look = Pick<Preferences, 'palette' | 'colorBlindSlope'> & { mode: ColorMode };
+type Measured = Pick<Summary, 'type' | 'distanceM' | 'route'>;
+
+/** Fills in only the range that the mode uses. */
+export function createColorScale(workouts: readonly Measured[], look: Look): ColorScale {
+  const { mode, palette, colorBlindSlope } = look;
+  return {
+    mode,
+    palette,
+    colorBlindSlope,
+    altitudeM: mode === 'elevation' ? altitudeRange(workouts) : null,
+    lacksAltitude: workouts.some(({ route }) => route && !route.altitudeRangeM),
+    speedMps: mode === 'pace' ? speedRanges(workouts) : {},
+  };
+}
+
+function altitudeRange(workouts: readonly Measured[]): Range | null {
+  let [low, high] = [Infinity, -Infinity];
+  for (const { route } of workouts) {
+    if (!route?.altitudeRangeM) continue;
+    low = Math.min(low, route.altitudeRangeM[0]);
+    high = Math.max(high, route.altitudeRangeM[1]);
+  }
+  return low <= high ? [low, high] : null;
+}
+
+const SPEED_BINS_PER_MPS = 100;
+const SPEED_BINS = 50 * SPEED_BINS_PER_MPS;
+
+function speedRanges(workouts: readonly Measured[]): ColorScale['speedMps'] {
+  const ranges: ColorScale['speedMps'] = {};
+  for (const sport of SPORTS) {
+    const metres = new Float64Array(SPEED_BINS);
+    for (const { type, route, distanceM } of workouts) {
+      if (type !== sport || !route) continue;
+      const speeds = route.speedQuantilesMps;
+      speeds.forEach((speed, i) => {
+        // The slowest and the fastest quantile each stand for half a share.
+        const share = i === 0 || i === speeds.length - 1 ? 0.5 : 1;
+        metres[Math.min(SPEED_BINS - 1, Math.round(speed * SPEED_BINS_PER_MPS))] +=
+          share * distanceM;
+      });
+    }
+    for (let bin = 1; bin < SPEED_BINS; bin++) metres[bin] += metres[bin - 1];
+    const total = metres[SPEED_BINS - 1];
+    const percentile = (share: number) =>
+      metres.findIndex((sum) => sum >= total * share) / SPEED_BINS_PER_MPS;
+    if (total > 0) ranges[sport] = [percentile(0.05), percentile(0.95)];
+  }
+  return ranges;
+}
+
+/** The values at the two ends of the scale. */
+export function scaleRange(scale: ColorScale, sport: Sport): Range | null {
+  if (scale.mode === 'slope') return SLOPE_RANGE;
+  return scale.mode === 'elevation' ? scale.altitudeM : (scale.speedMps[sport] ?? null);
+}
+
+/** Where a value lies on the scale, from 0 to just under `BANDS`. NaN where it is unknown. */
+export function bandPosition(range: Range | null, value: number): number {
+  if (!range) return NaN;
+  const [low, high] = range;
+  const position = high > low ? ((value - low) * BANDS) / (high - low) : value * 0 + BANDS / 2;
+  return position < 0 ? 0 : position > BANDS - 0.01 ? BANDS - 0.01 : position;
+}
+
+/** The colour of each band, lowest first. */
+export function bandColors(scale: Look): string[] {
+  return Array.from({ length: BANDS }, (_, band) => {
+    if (scale.mode === 'slope') {
+      const [low, high] = SLOPE_RANGE;
+      return slopeColor(low + ((high - low) * band) / BANDS, scale.colorBlindSlope);
+    }
+    const ramp = { elevation: ELEVATION_RAMP, pace: PACE_RAMP, plain: PALETTE_RAMPS[scale.palette] };
+    return mix(ramp[scale.mode], band / (BANDS - 1));
+  });
+}
+
+/** Colours one route by its slope in %, altitude in m or speed in m/s, as the scale's mode says. */
+export function routeColorer(scale: ColorScale, sport: Sport): (value: number) => string {
+  if (scale.mode === 'plain') {
+    const color = heatColor(scale.palette, SINGLE_ROUTE_HEAT);
+    return () => color;
+  }
+  const colors = bandColors(scale);
+  const range = scaleRange(scale, sport);
+  return (value) => colors[Math.floor(bandPosition(range, value))] ?? NEUTRAL_COLOR;
+}
+
+/** How hot a route is drawn where it is the only one. */
+export const SINGLE_ROUTE_HEAT = 0.45;
+
+/** `heat` runs from 0 to 1. */
+export function heatColor(palette: Palette, heat: number): string {
+  return mix(PALETTE_RAMPS[palette], heat);
+}
+
+function slopeColor(pct: number, colorBlind: boolean): string {
+  const { descent, climb } = SLOPE_COLORS[colorBlind ? 'colorBlind' : 'usual'];
+  return pct < -6 ? descent : mix(climb, pct / 12);
+}
+
+function mix(ramp: string[], share: number): string {
+  const position = Math.max(0, Math.min(1, share)) * (ramp.length - 1);
+  const stop = Math.min(ramp.length - 2, Math.floor(position));
+  const channel = (at: number) => {
+    const [from, to] = [ramp[stop], ramp[stop + 1]].map((hex) => parseInt(hex.slice(at, at + 2), 16));
+    return Math.round(from + (to - from) * (position - stop))
+      .toString(16)
+      .padStart(2, '0');
+  };
+  return `#${channel(1)}${channel(3)}${channel(5)}`;
+}

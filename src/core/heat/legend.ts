@@ -1,0 +1,50 @@
+import { quantityText, SPORT_NAMES, type Format } from '../library/format';
+import { SPORTS } from '../workout/sport';
+import { bandColors, SLOPE_RANGE, type ColorScale } from './colors';
+
+export interface LegendRow {
+  /** Names the sport where each has a scale of its own. */
+  name: string | null;
+  /** `at` is the place along the colours, from 0 to 1. */
+  ticks: { at: number; label: string }[];
+}
+
+export interface LegendData {
+  colors: string[];
+  rows: LegendRow[];
+  /** Whether some lines may have the neutral colour. */
+  hasUnknown: boolean;
+}
+
+const ends = (low: string, high: string) => [
+  { at: 0, label: low },
+  { at: 1, label: high },
+];
+
+/** The legend of slope, elevation or pace. */
+export function scaleLegend(scale: ColorScale, format: Format): LegendData {
+  const hasUnknown = scale.lacksAltitude && scale.mode !== 'pace';
+  return { colors: bandColors(scale), rows: scaleRows(scale, format), hasUnknown };
+}
+
+function scaleRows({ mode, altitudeM, speedMps }: ColorScale, format: Format): LegendRow[] {
+  if (mode === 'slope') {
+    const [low, high] = SLOPE_RANGE;
+    const ticks = [-6, 0, 6, 12].map((pct) => ({
+      at: (pct - low) / (high - low),
+      label: `${pct}%`.replace('-', '−'),
+    }));
+    return [{ name: null, ticks }];
+  }
+  if (mode === 'elevation') {
+    if (!altitudeM) return [];
+    const [low, high] = altitudeM.map((metres) => quantityText(format.height(metres)));
+    return [{ name: null, ticks: ends(low, high) }];
+  }
+  const several = Object.keys(speedMps).length > 1;
+  return SPORTS.flatMap((sport) => {
+    const labels = speedMps[sport]?.map((mps) => quantityText(format.pace(mps, sport)));
+    if (!labels) return [];
+    return { name: several ? SPORT_NAMES[sport] : null, ticks: ends(labels[0], labels[1]) };
+  });
+}

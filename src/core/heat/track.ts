@@ -1,0 +1,114 @@
+import type { ColorMode } from '../library/preferences';
+
+// A track holds a route once per rank, coarsest first, in a form that is read without parsing:
+//
+//   header  lowest altitude f32, metres per altitude step f32, end of each rank u32
+//   line    x i32, y i32, number of edges u32
+//   edge    dx i8, dy i8, slope i8, altitude u8, speed u8
+//
+// Positions are in quarter points at the rank's zoom, so an edge is at most 32 points long.
+
+export const RANK_ZOOMS = [4, 6, 8, 10, 12, 14];
+export const HEADER_BYTES = 8 + 4 * RANK_ZOOMS.length;
+export const LINE_BYTES = 12;
+export const EDGE_BYTES = 5;
+export const SLOPE_STEPS_PER_PCT = 4;
+/** Speed is stored as its root, which keeps a walk's pace as exact as a descent's. */
+export const SPEED_STEPS_PER_ROOT = 40;
+export const UNKNOWN_SLOPE = -128;
+export const UNKNOWN_ALTITUDE = 255;
+
+export const unitsPerWorld = (rank: number) => 2 ** (RANK_ZOOMS[rank] + 11);
+
+/** A rectangle of the Mercator unit square. */
+export type Box = [left: number, top: number, right: number, bottom: number];
+
+/** An unbroken line on the Mercator unit square; `x` may leave it at the antimeridian. */
+export interface TrackLine {
+  x: number[];
+  y: number[];
+  /** Slope in %, altitude in m or speed in m/s of the edge that ends here. Empty in plain mode. */
+  value: number[];
+}
+
+interface Options {
+  zoom: number;
+  mode?: ColorMode;
+  /** Leaves out the edges that cannot touch this box. */
+  box?: Box;
+}
+
+const EVERYWHERE = 2 ** 30 - 1;
+
+/** The coarsest rank that is true to within a point at this zoom. */
+export function rankAt(zoom: number): number {
+  const rank = RANK_ZOOMS.findIndex((rankZoom) => zoom <= rankZoom + 0.75);
+  return rank < 0 ? RANK_ZOOMS.length - 1 : rank;
+}
+
+/** Reads only the rank that this zoom needs. */
+export function decodeTrack(track: Uint8Array, { zoom, mode = 'plain', box }: Options): TrackLine[] {
+  const view = new DataView(track.buffer, track.byteOffset, track.length);
+  const signed = new Int8Array(track.buffer, track.byteOffset, track.length);
+  const rank = rankAt(zoom);
+  const units = unitsPerWorld(rank);
+  const left = box ? Math.floor(box[0] * units) : -EVERYWHERE;
+  const top = box ? Math.floor(box[1] * units) : -EVERYWHERE;
+  const right = box ? Math.ceil(box[2] * units) : EVERYWHERE;
+  const bottom = box ? Math.ceil(box[3] * units) : EVERYWHERE;
+  const readValue = valueReader(track, view, mode);
+  const rankEnd = view.getUint32(8 + 4 * rank, true);
+  const lines: TrackLine[] = [];
+
+  let at = rank === 0 ? HEADER_BYTES : view.getUint32(4 + 4 * rank, true);
+  while (at < rankEnd) {
+    let x = view.getInt32(at, true);
+    let y = view.getInt32(at + 4, true);
+    const end = at + LINE_BYTES + view.getUint32(at + 8, true) * EDGE_BYTES;
+    if (end > track.length) throw new RangeError('The track is cut short.');
+    let line: TrackLine | null = null;
+    for (at += LINE_BYTES; at < end; at += EDGE_BYTES) {
+      const fromX = x;
+      const fromY = y;
+      x += signed[at];
+      y += signed[at + 1];
+      if (
+        (x < left && fromX < left) ||
+        (x > right && fromX > right) ||
+        (y < top && fromY < top) ||
+        (y > bottom && fromY > bottom)
+      ) {
+        line = null;
+        continue;
+      }
+      if (line === null) {
+        line = { x: [fromX / units], y: [fromY / units], value: readValue ? [readValue(at)] : [] };
+        lines.push(line);
+      }
+      line.x.push(x / units);
+      line.y.push(y / units);
+      if (readValue) line.value.push(readValue(at));
+    }
+  }
+  return lines;
+}
+
+function valueReader(track: Uint8Array, view: DataView, mode: ColorMode) {
+  switch (mode) {
+    case 'plain':
+      return null;
+    case 'slope':
+      return (edge: number) => {
+        const steps = (track[edge + 2] << 24) >> 24;
+        return steps === UNKNOWN_SLOPE ? NaN : steps / SLOPE_STEPS_PER_PCT;
+      };
+    case 'elevation': {
+      const lowest = view.getFloat32(0, true);
+      const stepM = view.getFloat32(4, true);
+      return (edge: number) =>
+        track[edge + 3] === UNKNOWN_ALTITUDE ? NaN : lowest + track[edge + 3] * stepM;
+    }
+    case 'pace':
+      return (edge: number) => (track[edge + 4] / SPEED_STEPS_PER_ROOT) ** 2;
+  }
+}

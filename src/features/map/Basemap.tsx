@@ -1,0 +1,107 @@
+import MapIcon from 'lucide-react-native/icons/map';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { Bounds } from '@/core/geo/position';
+import { fitCamera, type Camera, type Insets, type Size, type Viewport } from '@/core/heat/camera';
+import { MapView } from '@/platform/map-view';
+import type { MapViewProps } from '@/platform/map-view/types';
+import { useBasemapStyle, useMapCredit } from '@/state/basemap';
+import { usePreferences } from '@/state/preferences';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { Text } from '@/ui/Text';
+import { AlwaysDark, DARK, MAP_PANEL, SPACE } from '@/ui/theme';
+
+const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
+const FIT_MAX_ZOOM = 16;
+
+export type CameraTarget = (Camera | { bounds: Bounds; maxZoom?: number }) & {
+  animated?: boolean;
+  /** Tells apart two requests for the same place. */
+  request?: number;
+};
+
+type Shared = 'label' | 'sources' | 'markers' | 'interactive' | 'busy' | 'onPress';
+
+interface Props extends Pick<MapViewProps, Shared> {
+  /** The map goes here whenever the value changes. */
+  target: CameraTarget;
+  /** What floats over the map's edges: bounds are fitted, and the credit is shown, inside them. */
+  insets?: Insets;
+  onViewportSettled?(viewport: Viewport): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A map in the user's style and brightness, with its credit. It fills the room it is given. */
+export function Basemap({ target, insets = NO_INSETS, onViewportSettled, style, ...props }: Props) {
+  const mapStyle = useBasemapStyle();
+  const credit = useMapCredit();
+  const brightness = usePreferences((preferences) => preferences.brightness);
+  const [size, setSize] = useState<Size | null>(null);
+  const [failure, setFailure] = useState<string | null>(null);
+
+  const camera = useMemo(
+    () => size && resolve(target, size, insets),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- A resize must not undo the user's panning.
+    [JSON.stringify(target), size === null],
+  );
+
+  return (
+    <View
+      style={[styles.map, style]}
+      onLayout={({ nativeEvent: { layout } }) => {
+        if (layout.width > 0 && layout.height > 0) {
+          setSize({ width: layout.width, height: layout.height });
+        }
+      }}
+    >
+      <AlwaysDark value>
+        {failure !== null ? (
+          <EmptyState icon={MapIcon} message={`${failure} Your workouts are safe.`}>
+            <Button kind="secondary" label="Try again" onPress={() => setFailure(null)} />
+          </EmptyState>
+        ) : (
+          mapStyle &&
+          size &&
+          camera && (
+            <MapView
+              {...props}
+              mapStyle={mapStyle}
+              brightness={brightness}
+              camera={camera}
+              onCameraSettled={(settled) => onViewportSettled?.({ ...settled, ...size })}
+              onFailure={setFailure}
+            />
+          )
+        )}
+        {credit !== null && (
+          <Text variant="tiny" tone="muted" style={[styles.credit, { bottom: insets.bottom }]}>
+            {credit}
+          </Text>
+        )}
+      </AlwaysDark>
+    </View>
+  );
+}
+
+function resolve(target: CameraTarget, size: Size, insets: Insets): MapViewProps['camera'] {
+  if (!('bounds' in target)) return { ...target };
+  const padded = {
+    top: insets.top + SPACE.xl,
+    right: insets.right + SPACE.xl,
+    bottom: insets.bottom + SPACE.xl,
+    left: insets.left + SPACE.xl,
+  };
+  const { bounds, maxZoom = FIT_MAX_ZOOM, animated } = target;
+  return { ...fitCamera(bounds, size, padded, maxZoom), animated };
+}
+
+const styles = StyleSheet.create({
+  map: { flexGrow: 1, justifyContent: 'center', overflow: 'hidden', backgroundColor: DARK.ground },
+  credit: {
+    position: 'absolute',
+    right: 0,
+    paddingHorizontal: SPACE.xs,
+    backgroundColor: MAP_PANEL,
+  },
+});

@@ -1,0 +1,65 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { NEUTRAL_COLOR } from '@/core/heat/colors';
+import type { LegendData, LegendRow } from '@/core/heat/legend';
+import { Text } from '@/ui/Text';
+import { SLANT, SPACE } from '@/ui/theme';
+
+export function Legend({ legend, style }: { legend: LegendData; style?: StyleProp<ViewStyle> }) {
+  const { colors, rows, hasUnknown } = legend;
+  const spoken = rows
+    .map(({ name, ticks }) => `${name ?? 'From'} ${ticks[0].label} to ${ticks.at(-1)?.label}`)
+    .concat(hasUnknown ? 'grey where there is no altitude' : []);
+  return (
+    <View accessible role="img" aria-label={`Legend: ${spoken.join(', ')}`} style={style}>
+      {rows.length > 0 && (
+        <View style={styles.ramp}>
+          {colors.map((color, band) => (
+            <View key={band} style={[styles.band, { backgroundColor: color }]} />
+          ))}
+        </View>
+      )}
+      {rows.map((row) => (
+        <Ticks key={row.name} {...row} />
+      ))}
+      {hasUnknown && (
+        <View style={styles.unknown}>
+          <View style={styles.swatch} />
+          <Label>No altitude</Label>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** Spread by flex, not by position, so that large type pushes labels apart. */
+function Ticks({ name, ticks }: LegendRow) {
+  return (
+    <View style={styles.ticks}>
+      {ticks.map(({ at, label }, i) => [
+        i > 0 && (
+          <View key={at} style={[styles.between, { flexGrow: at - ticks[i - 1].at }]}>
+            {name !== null && <Label muted>{name}</Label>}
+          </View>
+        ),
+        <Label key={`label ${at}`}>{label}</Label>,
+      ])}
+    </View>
+  );
+}
+
+function Label({ children, muted }: { children: string; muted?: boolean }) {
+  return (
+    <Text variant="tiny" tone={muted ? 'muted' : 'text'} maxFontSizeMultiplier={1.3}>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  ramp: { flexDirection: 'row', height: 6, marginBottom: 3, ...SLANT },
+  band: { flex: 1 },
+  ticks: { flexDirection: 'row' },
+  between: { alignItems: 'center', paddingHorizontal: SPACE.xs },
+  unknown: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  swatch: { width: 12, height: 6, backgroundColor: NEUTRAL_COLOR, ...SLANT },
+});

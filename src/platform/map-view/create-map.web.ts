@@ -1,0 +1,26 @@
+import { addProtocol, Map as GlMap, setWorkerUrl, type MapOptions } from 'maplibre-gl';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { MAX_ZOOM, type Camera } from '@/core/heat/camera';
+import { registerProtocols } from '../basemap/protocols.web';
+
+setWorkerUrl(`${process.env.EXPO_BASE_URL ?? ''}/maplibre-gl-worker.mjs`);
+registerProtocols(addProtocol);
+
+/** A flat, north-up map. Throws where the browser has no WebGL. */
+export function createMap({ lat, lon, zoom }: Camera, options: MapOptions): GlMap {
+  const map = new GlMap({
+    center: [lon, lat],
+    zoom,
+    maxZoom: MAX_ZOOM,
+    attributionControl: false,
+    dragRotate: false,
+    touchPitch: false,
+    maxPitch: 0,
+    fadeDuration: 0,
+    validateStyle: false,
+    ...options,
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  return map;
+}

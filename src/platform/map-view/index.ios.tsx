@@ -1,0 +1,131 @@
+import {
+  Camera,
+  GeoJSONSource,
+  Layer,
+  Map as NativeMap,
+  Marker,
+  StaticMapImageManager,
+  type CameraRef,
+  type GeoJSONSourceRef,
+} from '@maplibre/maplibre-react-native';
+import { File } from 'expo-file-system';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { MAX_ZOOM } from '@/core/heat/camera';
+import { dimmer, NOTHING, SOURCE_OPTIONS, updateHidden } from './overlay';
+import type { MapSource, MapViewProps, SnapshotBasemap } from './types';
+
+export function MapView(props: MapViewProps) {
+  const { camera, sources, markers, interactive = true, onPress, onCameraSettled } = props;
+  const cameraRef = useRef<CameraRef>(null);
+  const [firstCamera] = useState(camera);
+  // Counted, because each new style forgets the feature-states.
+  const [stylesLoaded, setStylesLoaded] = useState(0);
+  const ready = stylesLoaded > 0;
+  const reducedMotion = useReducedMotion();
+
+  useEffect(() => {
+    if (!ready || camera === firstCamera) return;
+    const { lat, lon, zoom, animated } = camera;
+    const stop = { center: [lon, lat] as [number, number], zoom };
+    if (animated && !reducedMotion) cameraRef.current?.flyTo({ ...stop, duration: 600 });
+    else cameraRef.current?.jumpTo(stop);
+  }, [ready, camera, firstCamera, reducedMotion]);
+
+  return (
+    <NativeMap
+      style={StyleSheet.absoluteFill}
+      accessibilityLabel={props.label}
+      mapStyle={props.mapStyle}
+      logo={false}
+      attribution={false}
+      compass={false}
+      touchRotate={false}
+      touchPitch={false}
+      dragPan={interactive}
+      touchZoom={interactive}
+      doubleTapZoom={interactive}
+      doubleTapHoldZoom={interactive}
+      onDidFinishLoadingStyle={() => setStylesLoaded((count) => count + 1)}
+      onDidFailLoadingMap={() => props.onFailure('The map could not be loaded.')}
+      onPress={({ nativeEvent: { lngLat } }) => onPress?.({ lon: lngLat[0], lat: lngLat[1] })}
+      onRegionDidChange={({ nativeEvent: { center, zoom } }) => {
+        // Until the style has loaded, the map reports the place where it began, not ours.
+        if (ready) onCameraSettled?.({ lon: center[0], lat: center[1], zoom });
+      }}
+    >
+      <Camera
+        ref={cameraRef}
+        maxZoom={MAX_ZOOM}
+        initialViewState={{ center: [firstCamera.lon, firstCamera.lat], zoom: firstCamera.zoom }}
+      />
+      {/* Layers outside a source are added last, which would dim the routes too. */}
+      <GeoJSONSource id="dimmer" data={NOTHING}>
+        <Layer {...dimmer(props.brightness)} />
+      </GeoJSONSource>
+      {sources.map((source) => (
+        <Source key={source.id} {...source} stylesLoaded={stylesLoaded} />
+      ))}
+      {markers?.map(({ id, position, anchor, element, press }) => (
+        <Marker key={id} lngLat={[position.lon, position.lat]} anchor={anchor} onPress={press?.run}>
+          <View
+            accessible={Boolean(press)}
+            role={press && 'button'}
+            aria-label={press?.label}
+            onAccessibilityTap={press?.run}
+          >
+            {element}
+          </View>
+        </Marker>
+      ))}
+    </NativeMap>
+  );
+}
+
+function Source({ id, data, layers, hiddenIds, stylesLoaded }: MapSource & { stylesLoaded: number }) {
+  const source = useRef<GeoJSONSourceRef>(null);
+  const applied = useRef({ stylesLoaded, hiddenIds });
+  // The package would turn an object into text on every render.
+  const text = useMemo(() => (typeof data === 'string' ? data : JSON.stringify(data)), [data]);
+
+  useEffect(() => {
+    if (stylesLoaded === 0) return;
+    const before = applied.current;
+    applied.current = { stylesLoaded, hiddenIds };
+    updateHidden(
+      before.stylesLoaded === stylesLoaded ? before.hiddenIds : undefined,
+      hiddenIds,
+      // It rejects while a style is being replaced, after which every state is set again.
+      (feature, state) => source.current?.setFeatureState({ id: feature }, state).catch(() => {}),
+    );
+  }, [hiddenIds, stylesLoaded]);
+
+  return (
+    <GeoJSONSource ref={source} id={id} data={text} {...SOURCE_OPTIONS}>
+      {layers.map((layer) => (
+        <Layer key={layer.id} {...layer} />
+      ))}
+    </GeoJSONSource>
+  );
+}
+
+export const snapshotBasemap: SnapshotBasemap = async ({ mapStyle, viewport }) => {
+  const { lat, lon, zoom, width, height } = viewport;
+  const image = new File(
+    await StaticMapImageManager.createImage({
+      mapStyle,
+      center: [lon, lat],
+      zoom,
+      width,
+      height,
+      logo: false,
+      output: 'file',
+    }),
+  );
+  try {
+    return await image.bytes();
+  } finally {
+    image.delete();
+  }
+};

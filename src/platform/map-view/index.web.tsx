@@ -1,0 +1,120 @@
+import type { Map as GlMap } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import type { Camera } from '@/core/heat/camera';
+import { createMap } from './create-map.web';
+import { dimmer } from './overlay';
+import { PlacedMarker } from './PlacedMarker.web';
+import { syncSources } from './sync-sources.web';
+import type { MapSource, MapViewProps, SnapshotBasemap } from './types';
+
+const NO_WEBGL =
+  'The map needs WebGL, which this browser has turned off or lacks. Turn on graphics acceleration in its settings, or use another browser.';
+const CONTEXT_LOST = 'The browser took the map’s graphics memory away.';
+const FILL = { position: 'absolute', inset: 0 } as const;
+
+export function MapView(props: MapViewProps) {
+  const { label, mapStyle, brightness, camera, sources, markers, interactive = true, busy } = props;
+  const container = useRef<HTMLDivElement>(null);
+  const lastCamera = useRef<Camera>(camera);
+  const shownSources = useRef<MapSource[]>([]);
+  const [map, setMap] = useState<GlMap | null>(null);
+  const [drawing, setDrawing] = useState(true);
+
+  const fail = useEffectEvent((message: string) => props.onFailure(message));
+  const press = useEffectEvent((lat: number, lon: number) => props.onPress?.({ lat, lon }));
+  const settle = useEffectEvent((created: GlMap) => {
+    const { lat, lng } = created.getCenter();
+    lastCamera.current = { lat, lon: lng, zoom: created.getZoom() };
+    props.onCameraSettled?.(lastCamera.current);
+  });
+
+  useEffect(() => {
+    const element = container.current;
+    if (!element) return;
+    let created: GlMap;
+    try {
+      created = createMap(lastCamera.current, {
+        container: element,
+        style: { ...mapStyle, transition: { duration: 0 }, layers: [...mapStyle.layers, dimmer(1)] },
+        interactive,
+        locale: { 'Map.Title': label },
+      });
+    } catch {
+      fail(NO_WEBGL);
+      return;
+    }
+    // For tests, benchmarks and the console.
+    Object.assign(element, { map: created });
+    created.once('style.load', () => setMap(created));
+    created.on('movestart', () => setDrawing(true));
+    created.on('moveend', () => settle(created));
+    created.on('idle', () => setDrawing(false));
+    created.on('webglcontextlost', () => fail(CONTEXT_LOST));
+    created.on('click', ({ lngLat, originalEvent }) => {
+      if (originalEvent.target === created.getCanvas()) press(lngLat.lat, lngLat.lng);
+    });
+    settle(created);
+    return () => {
+      setMap(null);
+      shownSources.current = [];
+      created.remove();
+    };
+  }, [mapStyle, interactive, label]);
+
+  // Before the browser paints, so that the map is never called drawn while it is behind its props.
+  useLayoutEffect(() => {
+    if (!map?.style) return;
+    if (syncSources(map, shownSources.current, sources)) setDrawing(true);
+    shownSources.current = sources;
+  }, [map, sources]);
+
+  useLayoutEffect(() => {
+    if (!map?.style) return;
+    const { id, paint } = dimmer(brightness);
+    map.setPaintProperty(id, 'background-opacity', paint?.['background-opacity']);
+    map.triggerRepaint();
+    setDrawing(true);
+  }, [map, brightness]);
+
+  const reached = useRef(camera);
+  useLayoutEffect(() => {
+    if (!map || reached.current === camera) return;
+    reached.current = camera;
+    const { lat, lon, zoom, animated } = camera;
+    // MapLibre jumps instead where the user prefers reduced motion.
+    if (animated) map.flyTo({ center: [lon, lat], zoom, duration: 600 });
+    else map.jumpTo({ center: [lon, lat], zoom });
+  }, [map, camera]);
+
+  return (
+    <div ref={container} aria-busy={Boolean(busy) || drawing || !map} style={FILL}>
+      {map && markers?.map((marker) => <PlacedMarker key={marker.id} map={map} {...marker} />)}
+    </div>
+  );
+}
+
+export const snapshotBasemap: SnapshotBasemap = async ({ mapStyle, viewport, pixelRatio = 2 }) => {
+  const container = document.body.appendChild(document.createElement('div'));
+  container.style.cssText = `position:fixed;visibility:hidden;width:${viewport.width}px;height:${viewport.height}px`;
+  let map: GlMap | undefined;
+  try {
+    const created = (map = createMap(viewport, {
+      container,
+      style: mapStyle,
+      interactive: false,
+      pixelRatio,
+      canvasContextAttributes: { preserveDrawingBuffer: true },
+      // Show exactly what was asked for, even past the top or bottom of the world.
+      transformConstrain: (center, zoom) => ({ center, zoom }),
+    }));
+    const image = await new Promise<Blob | null>((resolve) => {
+      created.once('idle', () => created.getCanvas().toBlob(resolve));
+      created.once('webglcontextlost', () => resolve(null));
+    });
+    if (!image) throw new Error(CONTEXT_LOST);
+    return new Uint8Array(await image.arrayBuffer());
+  } finally {
+    map?.remove();
+    container.remove();
+  }
+};

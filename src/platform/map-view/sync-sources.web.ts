@@ -1,0 +1,42 @@
+import type { GeoJSONSource, LayerSpecification, Map as GlMap } from 'maplibre-gl';
+import { SOURCE_OPTIONS, updateHidden } from './overlay';
+import type { MapLayer, MapSource } from './types';
+
+/** Brings a map that shows `before` to show `after`. Returns whether anything changed. */
+export function syncSources(map: GlMap, before: MapSource[], after: MapSource[]): boolean {
+  let changed = false;
+  for (const source of after) {
+    const { id, data, layers } = source;
+    const old = before.find((candidate) => candidate.id === id);
+    if (!old) {
+      map.addSource(id, { type: 'geojson', data, ...SOURCE_OPTIONS });
+      for (const layer of layers) map.addLayer({ ...layer, source: id } as LayerSpecification);
+      changed = true;
+    } else {
+      if (old.data !== data) {
+        map.getSource<GeoJSONSource>(id)?.setData(data);
+        changed = true;
+      }
+      if (JSON.stringify(old.layers) !== JSON.stringify(layers)) {
+        for (const layer of layers) restyle(map, layer);
+        changed = true;
+      }
+    }
+    updateHidden(old?.hiddenIds, source.hiddenIds, (feature, state) => {
+      map.setFeatureState({ source: id, id: feature }, state);
+      changed = true;
+    });
+  }
+  return changed;
+}
+
+// MapLibre ignores a property that is set to the value it has.
+function restyle(map: GlMap, { id, paint = {}, layout = {}, filter }: MapLayer): void {
+  for (const [name, value] of Object.entries(paint)) {
+    map.setPaintProperty(id, name as keyof typeof paint, value);
+  }
+  for (const [name, value] of Object.entries(layout)) {
+    map.setLayoutProperty(id, name as keyof typeof layout, value);
+  }
+  map.setFilter(id, filter);
+}

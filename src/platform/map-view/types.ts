@@ -1,0 +1,64 @@
+import type {
+  CircleLayerSpecification,
+  FillLayerSpecification,
+  LineLayerSpecification,
+  StyleSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
+import type { ReactElement } from 'react';
+import type { Position } from '@/core/geo/position';
+import type { Camera, Viewport } from '@/core/heat/camera';
+
+export type MapLayer =
+  | Omit<LineLayerSpecification, 'source'>
+  | Omit<FillLayerSpecification, 'source'>
+  | Omit<CircleLayerSpecification, 'source'>;
+
+export interface MapSource {
+  id: string;
+  /** Always a URL or always an object, which is sent to the map again when its identity changes. */
+  data: string | GeoJSON.GeoJSON;
+  /** The same layers on every render; their paint and layout may change. */
+  layers: MapLayer[];
+  /** Features with these ids have the feature-state `hidden`, for paint to use. */
+  hiddenIds?: ReadonlySet<number>;
+}
+
+export interface MapMarker {
+  id: string;
+  position: Position;
+  element: ReactElement;
+  /** The part of the element that lies on the position. The default is its centre. */
+  anchor?: 'center' | 'bottom' | 'top';
+  /** Makes the marker a button. */
+  press?: { label: string; run(): void };
+}
+
+export interface MapViewProps {
+  /** Read out by screen readers. */
+  label: string;
+  mapStyle: StyleSpecification;
+  /** Of the basemap alone, up to 1. */
+  brightness: number;
+  /** The map goes here whenever the object's identity changes. */
+  camera: Camera & { animated?: boolean };
+  /** Drawn above the basemap, in order. The same sources on every render. */
+  sources: MapSource[];
+  markers?: MapMarker[];
+  /** False for a map inside a page that scrolls. */
+  interactive?: boolean;
+  /** Says that newer sources are on their way. */
+  busy?: boolean;
+  onPress?(position: Position): void;
+  onCameraSettled?(camera: Camera): void;
+  onFailure(message: string): void;
+}
+
+export interface SnapshotOptions {
+  mapStyle: StyleSpecification;
+  viewport: Viewport;
+  /** The browser draws at this many pixels per point; the phone at its screen's own. */
+  pixelRatio?: number;
+}
+
+/** Resolves to an encoded image of the basemap alone. */
+export type SnapshotBasemap = (options: SnapshotOptions) => Promise<Uint8Array>;
