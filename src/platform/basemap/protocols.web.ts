@@ -1,9 +1,27 @@
 import type { AddProtocolAction } from 'maplibre-gl';
-import { Protocol } from 'pmtiles';
+import { PMTiles, Protocol, type Source } from 'pmtiles';
+import { glyphsAsset } from './bundled';
+import { fetchFile } from './hosted-source.web';
+
+export const GLYPHS_ADDRESS = 'glyphs://{fontstack}/{range}';
 
 const archives = new Protocol();
+let glyphs: Promise<ArrayBuffer> | undefined;
+
+/** Returns the address of the archive's tiles. */
+export function serveArchive(source: Source): string {
+  archives.add(new PMTiles(source));
+  return `pmtiles://${source.getKey()}/{z}/{x}/{y}`;
+}
+
+/** One file answers for every range, so no letter can ask for a file that is not there. */
+async function loadGlyphs() {
+  glyphs ??= fetchFile(glyphsAsset().uri).then((response) => response.arrayBuffer());
+  return { data: await glyphs };
+}
 
 /** Teaches maplibre-gl the addresses that the style uses. Call it before the first map. */
 export function registerProtocols(addProtocol: (name: string, load: AddProtocolAction) => void) {
   addProtocol('pmtiles', archives.tile);
+  addProtocol('glyphs', loadGlyphs);
 }
