@@ -111,7 +111,11 @@ export function bandColors(scale: Look): string[] {
       const [low, high] = SLOPE_RANGE;
       return slopeColor(low + ((high - low) * band) / BANDS, scale.colorBlindSlope);
     }
-    const ramp = { elevation: ELEVATION_RAMP, pace: PACE_RAMP, plain: PALETTE_RAMPS[scale.palette] };
+    const ramp = {
+      elevation: ELEVATION_RAMP,
+      pace: PACE_RAMP,
+      plain: PALETTE_RAMPS[scale.palette],
+    };
     return mix(ramp[scale.mode], band / (BANDS - 1));
   });
 }
@@ -144,7 +148,9 @@ function mix(ramp: string[], share: number): string {
   const position = Math.max(0, Math.min(1, share)) * (ramp.length - 1);
   const stop = Math.min(ramp.length - 2, Math.floor(position));
   const channel = (at: number) => {
-    const [from, to] = [ramp[stop], ramp[stop + 1]].map((hex) => parseInt(hex.slice(at, at + 2), 16));
+    const [from, to] = [ramp[stop], ramp[stop + 1]].map((hex) =>
+      parseInt(hex.slice(at, at + 2), 16),
+    );
     return Math.round(from + (to - from) * (position - stop))
       .toString(16)
       .padStart(2, '0');

@@ -19,7 +19,7 @@ export function rankPoints(
 ): void {
   importance[first] = importance[last] = Infinity;
   const stack = [first, last];
-  for (let size = 2; size > 0; ) {
+  for (let size = 2; size > 0;) {
     const to = stack[--size];
     const from = stack[--size];
     const fromX = x[from];

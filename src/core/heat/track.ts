@@ -47,7 +47,10 @@ export function rankAt(zoom: number): number {
 }
 
 /** Reads only the rank that this zoom needs. */
-export function decodeTrack(track: Uint8Array, { zoom, mode = 'plain', box }: Options): TrackLine[] {
+export function decodeTrack(
+  track: Uint8Array,
+  { zoom, mode = 'plain', box }: Options,
+): TrackLine[] {
   const view = new DataView(track.buffer, track.byteOffset, track.length);
   const signed = new Int8Array(track.buffer, track.byteOffset, track.length);
   const rank = rankAt(zoom);

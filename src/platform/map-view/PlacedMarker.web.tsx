@@ -4,7 +4,13 @@ import { createPortal } from 'react-dom';
 import { Pressable } from 'react-native';
 import type { MapMarker } from './types';
 
-export function PlacedMarker({ map, position, element, anchor, press }: MapMarker & { map: GlMap }) {
+export function PlacedMarker({
+  map,
+  position,
+  element,
+  anchor,
+  press,
+}: MapMarker & { map: GlMap }) {
   const marker = useMemo(
     () => new Marker({ element: document.createElement('div'), anchor }).setLngLat([0, 0]),
     [anchor],

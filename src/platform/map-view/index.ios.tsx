@@ -8,7 +8,7 @@ import {
   type CameraRef,
   type GeoJSONSourceRef,
 } from '@maplibre/maplibre-react-native';
-import { File } from 'expo-file-system';
+import { strToU8 } from 'fflate';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -83,7 +83,13 @@ export function MapView(props: MapViewProps) {
   );
 }
 
-function Source({ id, data, layers, hiddenIds, stylesLoaded }: MapSource & { stylesLoaded: number }) {
+function Source({
+  id,
+  data,
+  layers,
+  hiddenIds,
+  stylesLoaded,
+}: MapSource & { stylesLoaded: number }) {
   const source = useRef<GeoJSONSourceRef>(null);
   const applied = useRef({ stylesLoaded, hiddenIds });
   // The package would turn an object into text on every render.
@@ -112,20 +118,15 @@ function Source({ id, data, layers, hiddenIds, stylesLoaded }: MapSource & { sty
 
 export const snapshotBasemap: SnapshotBasemap = async ({ mapStyle, viewport }) => {
   const { lat, lon, zoom, width, height } = viewport;
-  const image = new File(
-    await StaticMapImageManager.createImage({
-      mapStyle,
-      center: [lon, lat],
-      zoom,
-      width,
-      height,
-      logo: false,
-      output: 'file',
-    }),
-  );
-  try {
-    return await image.bytes();
-  } finally {
-    image.delete();
-  }
+  // Not 'file', which writes into Documents, and so into the iCloud backup.
+  const uri = await StaticMapImageManager.createImage({
+    mapStyle,
+    center: [lon, lat],
+    zoom,
+    width,
+    height,
+    logo: false,
+    output: 'base64',
+  });
+  return strToU8(atob(uri.slice(uri.indexOf(',') + 1)), true);
 };

@@ -35,7 +35,11 @@ export function MapView(props: MapViewProps) {
     try {
       created = createMap(lastCamera.current, {
         container: element,
-        style: { ...mapStyle, transition: { duration: 0 }, layers: [...mapStyle.layers, dimmer(1)] },
+        style: {
+          ...mapStyle,
+          transition: { duration: 0 },
+          layers: [...mapStyle.layers, dimmer(1)],
+        },
         interactive,
         locale: { 'Map.Title': label },
       });

@@ -1,6 +1,7 @@
 import type { BackgroundLayerSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { FeatureCollection } from 'geojson';
 
-export const NOTHING: GeoJSON.FeatureCollection = { type: 'FeatureCollection', features: [] };
+export const NOTHING: FeatureCollection = { type: 'FeatureCollection', features: [] };
 
 /** A line is a few points wide, so the default buffer of 128 would only draw much of it twice. */
 export const SOURCE_OPTIONS = { buffer: 16, tolerance: 0.25 };

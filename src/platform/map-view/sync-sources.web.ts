@@ -33,10 +33,10 @@ export function syncSources(map: GlMap, before: MapSource[], after: MapSource[])
 // MapLibre ignores a property that is set to the value it has.
 function restyle(map: GlMap, { id, paint = {}, layout = {}, filter }: MapLayer): void {
   for (const [name, value] of Object.entries(paint)) {
-    map.setPaintProperty(id, name as keyof typeof paint, value);
+    map.setPaintProperty(id, name as keyof typeof paint, value as never);
   }
   for (const [name, value] of Object.entries(layout)) {
-    map.setLayoutProperty(id, name as keyof typeof layout, value);
+    map.setLayoutProperty(id, name as keyof typeof layout, value as never);
   }
   map.setFilter(id, filter);
 }

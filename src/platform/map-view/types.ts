@@ -4,6 +4,7 @@ import type {
   LineLayerSpecification,
   StyleSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
+import type { GeoJSON } from 'geojson';
 import type { ReactElement } from 'react';
 import type { Position } from '@/core/geo/position';
 import type { Camera, Viewport } from '@/core/heat/camera';
@@ -16,7 +17,7 @@ export type MapLayer =
 export interface MapSource {
   id: string;
   /** Always a URL or always an object, which is sent to the map again when its identity changes. */
-  data: string | GeoJSON.GeoJSON;
+  data: string | GeoJSON;
   /** The same layers on every render; their paint and layout may change. */
   layers: MapLayer[];
   /** Features with these ids have the feature-state `hidden`, for paint to use. */
