@@ -1,8 +1,10 @@
 import { create } from 'zustand';
+import { ANALYSIS_VERSION } from '@/core/analysis/prepare-workout';
 import { errorMessage } from '@/core/error-message';
 import { Contents } from '@/core/library/contents';
 import { resolveLibrary } from '@/core/library/resolve-workouts';
 import type { Applied, Change } from '@/core/library/store';
+import type { MeasuredRoute } from '@/core/route/measured-route';
 import { createSerialQueue } from '@/core/serial-queue';
 import type { Summary } from '@/core/workout/summary';
 import type { Edit, Workout } from '@/core/workout/workout';
@@ -58,6 +60,9 @@ async function load(): Promise<void> {
   }
   loaded = true;
   publishLibrary();
+  if (contents.unreadable.size > 0) {
+    showNotice({ message: unreadableMessage(contents.unreadable.size), problem: true });
+  }
 }
 
 /** Stores the change whole or rejects. The sample goes with the first real workout. */
@@ -119,14 +124,35 @@ export function publishLibrary(): void {
     values: contents.values,
     unreadable: unlessEqual([...contents.unreadable], last.unreadable),
   }));
+  if (workouts.some(isOutdated)) void import('./reanalysis').then((job) => job.reanalyseOutdated());
+}
+
+/** Whether its figures were made for another type, or by another version of the analysis. */
+export function isOutdated({ id, type, analysisVersion }: Workout): boolean {
+  return analysisVersion !== ANALYSIS_VERSION || contents.summaries.get(id)?.type !== type;
+}
+
+export function unreadableMessage(count: number): string {
+  const [subject, object] =
+    count === 1 ? ['One workout is', 'it'] : [`${count} workouts are`, 'them'];
+  return `${subject} damaged in storage. The rest are safe. Import ${object} again, or restore a backup.`;
 }
 
 function unlessEqual<Item>(next: Item[], last: Item[]): Item[] {
   return next.length === last.length && next.every((item, i) => item === last[i]) ? last : next;
 }
 
-/** Includes every finished commit, which `useLibrary` may not show yet. */
-export const currentSummaries = (): ReadonlyMap<string, Summary> => contents.summaries;
+/**
+ * Includes every finished commit, which `useLibrary` may not show yet. Leaves out damaged records,
+ * so that importing them again mends them.
+ */
+export function currentSummaries(): ReadonlyMap<string, Summary> {
+  const { summaries, unreadable } = contents;
+  return unreadable.size
+    ? new Map([...summaries].filter(([id]) => !unreadable.has(id)))
+    : summaries;
+}
+
 export const currentEdits = (): ReadonlyMap<string, Edit> => contents.edits;
 
 /** Null where there is none. */
@@ -143,6 +169,26 @@ export function useWorkout(id: string | undefined): Workout | undefined {
 
 export function editWorkout(workout: Workout, edit: Edit): Promise<boolean> {
   return save({ edits: new Map(workout.recordingIds.map((id) => [id, edit])) });
+}
+
+export async function loadRoute(workout: Workout): Promise<MeasuredRoute | null> {
+  if (!workout.route) return null;
+  const [store, { measureStoredRoute }] = await Promise.all([
+    openStore(),
+    import('@/core/library/reanalyse'),
+  ]);
+  try {
+    return measureStoredRoute(await store.readRoute(workout.id), workout.type);
+  } catch (error) {
+    markUnreadable(workout.id);
+    throw error;
+  }
+}
+
+export function markUnreadable(id: string): void {
+  if (!contents.summaries.has(id)) return;
+  contents.unreadable.add(id);
+  publishLibrary();
 }
 
 export function removeSample(): Promise<boolean> {

@@ -48,6 +48,10 @@ export class Contents {
     return {
       ...change,
       edits,
+      // Figures made from a recording that has since been replaced, as by Health's late route.
+      revise: change.revise?.filter(
+        ({ summary }) => this.summaries.get(summary.id)?.recorded === summary.recorded,
+      ),
       remove: realWorkoutsArrive ? [...remove, ...this.sampleIds] : remove,
     };
   }

@@ -47,7 +47,9 @@ describe('the recording that is shown', () => {
     ['more time beats device totals', { coveredMin: 60 }, { coveredMin: 50, ...TOTALS }],
     ['device totals beat a few seconds', { coveredMin: 59.8, ...TOTALS }, { coveredMin: 60 }],
   ])('%s', (_, better, worse) => {
-    expect(groups(summaryOf('a', 0, 60, worse), summaryOf('b', 0, 60, better))).toEqual([['b', 'a']]);
+    expect(groups(summaryOf('a', 0, 60, worse), summaryOf('b', 0, 60, better))).toEqual([
+      ['b', 'a'],
+    ]);
   });
 
   test('takes the name and the sport that only its twin knows', () => {

@@ -30,7 +30,7 @@ const lastMade = new WeakMap<Summary, Workout>();
 function toWorkout(group: Summary[], edit: Edit): Workout {
   const [best] = group;
   const name = group.find(({ recorded }) => recorded.name)?.recorded.name ?? null;
-  const namedSport = best.typeGuessed ? group.find(({ recorded }) => recorded.sport) : undefined;
+  const namedSport = group.find(({ recorded }) => recorded.sport);
   const chosenType = edit.type ?? namedSport?.recorded.sport;
   const type = chosenType ?? best.type;
   const typeGuessed = best.typeGuessed && !chosenType;

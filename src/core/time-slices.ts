@@ -1,0 +1,11 @@
+const SLICE_MS = 20;
+
+/** Returns a function for a long job to await often. It yields only once a slice of time is used. */
+export function createPause(yieldToUi: () => Promise<void>): () => Promise<void> {
+  let sliceEnd = performance.now() + SLICE_MS;
+  return async () => {
+    if (performance.now() < sliceEnd) return;
+    await yieldToUi();
+    sliceEnd = performance.now() + SLICE_MS;
+  };
+}

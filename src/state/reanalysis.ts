@@ -1,0 +1,62 @@
+import { reanalyse } from '@/core/library/reanalyse';
+import type { PreparedWorkout, Summary } from '@/core/workout/summary';
+import type { Workout } from '@/core/workout/workout';
+import { createPause } from '@/core/time-slices';
+import { yieldToUi } from '@/platform/background';
+import { openStore } from '@/platform/storage';
+import { isOutdated, markUnreadable, publishLibrary, save, useLibrary } from './library';
+
+const BATCH = 25;
+
+/** Old figures stay where new ones cannot be made or saved, until the next launch. */
+const tried = new WeakSet<Summary>();
+/** Once each, or two tabs with different versions of the app would undo each other's work. */
+const upgraded = new Set<string>();
+let running = false;
+
+function isDue(workout: Workout): boolean {
+  const summary = useLibrary.getState().summaries.get(workout.id);
+  if (!summary || tried.has(summary) || !isOutdated(workout)) return false;
+  return summary.type !== workout.type || !upgraded.has(workout.id);
+}
+
+/** Keeps each workout's figures true to its type and to the current analysis, in the background. */
+export async function reanalyseOutdated(): Promise<void> {
+  if (running) return;
+  running = true;
+  try {
+    for (;;) {
+      const newestFirst = useLibrary.getState().workouts.filter(isDue).reverse();
+      if (newestFirst.length === 0) return;
+      await reanalyseAll(newestFirst);
+      publishLibrary();
+    }
+  } finally {
+    running = false;
+  }
+}
+
+async function reanalyseAll(workouts: Workout[]): Promise<void> {
+  const { summaries } = useLibrary.getState();
+  const stored = workouts.map(({ id }) => summaries.get(id) as Summary);
+  stored.forEach((summary) => tried.add(summary));
+  const store = await openStore();
+  const pause = createPause(yieldToUi);
+
+  let revise: PreparedWorkout[] = [];
+  for (const [i, { id, type, typeGuessed }] of workouts.entries()) {
+    if (useLibrary.getState().summaries.has(id)) {
+      upgraded.add(id);
+      try {
+        const route = await store.readRoute(id);
+        if (stored[i].route && !route) throw new Error('The stored route is missing.');
+        revise.push(await reanalyse(stored[i], route, typeGuessed ? undefined : type, pause));
+      } catch {
+        markUnreadable(id);
+      }
+    }
+    if (revise.length < BATCH && i < workouts.length - 1) continue;
+    if (!(await save({ revise }))) return;
+    revise = [];
+  }
+}
