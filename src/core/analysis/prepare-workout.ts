@@ -1,4 +1,5 @@
 import { strToU8 } from 'fflate';
+import { buildTrack } from '../heat/build-track';
 import { cleanPoints } from '../route/clean';
 import { decodeRoute, encodeRoute, routeHash } from '../route/codec';
 import type { Fixes } from '../route/fixes';
@@ -72,7 +73,7 @@ export function* prepareInSteps(
       ...totals,
       route: routeSummary,
     },
-    track: null,
+    track: route && buildTrack(route),
     route: stored,
   };
 }
