@@ -1,0 +1,36 @@
+/** The slider's stops after the first. Each is one feature id, and the phone sets one per call. */
+export const TIMELINE_STOPS = 400;
+/** How long the whole timeline takes at 1x. */
+export const PLAY_MS = 20_000;
+
+type Dated = readonly { start: number }[];
+
+/** The moment at a stop of the timeline that runs from the first of these routes to the last. */
+export function timeAt(routes: Dated, stop: number): number {
+  const first = routes[0].start;
+  return first + ((routes[routes.length - 1].start - first) * stop) / TIMELINE_STOPS;
+}
+
+/** The first stop at which a workout that began at `start` is shown. */
+export function stopOf(routes: Dated, start: number): number {
+  const first = routes[0].start;
+  const span = routes[routes.length - 1].start - first;
+  return span > 0 ? Math.ceil(((start - first) * TIMELINE_STOPS) / span) : 0;
+}
+
+/** How many of `workouts`, in start order, are shown at a stop. The last stop shows them all. */
+export function countShown(routes: Dated, stop: number, workouts: Dated = routes): number {
+  if (stop >= TIMELINE_STOPS || routes.length === 0) return workouts.length;
+  let [low, high] = [0, workouts.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (stopOf(routes, workouts[middle].start) <= stop) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** The ids of the features that are still to come. */
+export function stopsAfter(stop: number): Set<number> {
+  return new Set(Array.from({ length: TIMELINE_STOPS - stop }, (_, i) => stop + 1 + i));
+}

@@ -1,0 +1,71 @@
+import type { ColorMode } from '../library/preferences';
+import type { Store } from '../library/store';
+import { spansOutside, type Circle } from '../privacy/clip';
+import type { Sport } from '../workout/sport';
+import { cutSpans } from './lines';
+import { decodeTrack, type Box, type TrackLine } from './track';
+
+/** What drawing needs to know of a workout besides its track. */
+export interface HeatRoute {
+  id: string;
+  /** Changes whenever the stored track does. */
+  revision: number;
+  start: number;
+  sport: Sport;
+  box: Box;
+}
+
+export interface Sight {
+  box: Box;
+  zoom: number;
+  mode?: ColorMode;
+  /** Nothing inside these is shown. */
+  hidden: Circle[];
+}
+
+const READ_BATCH = 500;
+
+/** Whole turns of the world that bring a route to the box's side of the antimeridian. */
+const turnsTo = (box: Box, route: HeatRoute) =>
+  Math.round((box[0] + box[2] - route.box[0] - route.box[2]) / 2);
+
+export function touches(box: Box, route: HeatRoute): boolean {
+  const own = route.box;
+  const turns = turnsTo(box, route);
+  return own[0] + turns <= box[2] && own[2] + turns >= box[0] && own[1] <= box[3] && own[3] >= box[1];
+}
+
+/** Keeps the tracks that have been looked at, as stored. */
+export class TrackShelf {
+  private readonly tracks = new Map<string, { revision: number; bytes: Uint8Array | undefined }>();
+
+  constructor(private readonly readTracks: Store['readTracks']) {}
+
+  async load(routes: HeatRoute[]): Promise<void> {
+    const missing = routes.filter(({ id, revision }) => this.tracks.get(id)?.revision !== revision);
+    for (let from = 0; from < missing.length; from += READ_BATCH) {
+      const batch = missing.slice(from, from + READ_BATCH);
+      const read = await this.readTracks(batch.map(({ id }) => id));
+      for (const { id, revision } of batch) this.tracks.set(id, { revision, bytes: read.get(id) });
+    }
+  }
+
+  /** The lines of a loaded route that are in sight. A damaged track has none. */
+  lines(route: HeatRoute, { box, zoom, mode, hidden }: Sight): TrackLine[] {
+    const bytes = this.tracks.get(route.id)?.bytes;
+    if (!bytes) return [];
+    const turns = turnsTo(box, route);
+    let lines: TrackLine[];
+    try {
+      lines = decodeTrack(bytes, { zoom, mode, box: [box[0] - turns, box[1], box[2] - turns, box[3]] });
+    } catch (error) {
+      if (error instanceof RangeError) return [];
+      throw error;
+    }
+    if (turns !== 0) for (const line of lines) line.x = line.x.map((x) => x + turns);
+    if (hidden.length === 0) return lines;
+    return lines.flatMap((line) =>
+      cutSpans(line, spansOutside(line.x, line.y, 0, line.x.length, hidden)),
+    );
+  }
+}

@@ -1,0 +1,13 @@
+import { expose } from 'comlink';
+import { HeatEngine } from '@/core/heat/heat-engine';
+import { yieldToUi } from '../background';
+import { openStore } from '../storage';
+
+expose(
+  new HeatEngine({
+    readTracks: async (ids) => (await openStore()).readTracks(ids),
+    pause: yieldToUi,
+    publish: (text) => URL.createObjectURL(new Blob([text], { type: 'application/json' })),
+    withdraw: (url) => URL.revokeObjectURL(url),
+  }),
+);

@@ -1,0 +1,36 @@
+import { Directory, File } from 'expo-file-system';
+import { HeatEngine } from '@/core/heat/heat-engine';
+import { Picture } from '@/core/heat/picture';
+import { storageDirectory } from '../../../modules/route-heatmap';
+import { yieldToUi } from '../background';
+import { openStore } from '../storage';
+import type { Heat } from './types';
+
+let written = 0;
+
+export function openHeat(): Heat {
+  const folder = new Directory(storageDirectory(), 'heat');
+  const removeFolder = () => {
+    if (folder.exists) folder.delete();
+  };
+  removeFolder();
+
+  // The map reloads a source only when its URL changes, so no name is used twice.
+  const publish = (text: string) => {
+    const file = new File(folder, `${Date.now()}-${written++}.geojson`);
+    file.create({ intermediates: true });
+    file.write(text);
+    return file.uri;
+  };
+  return {
+    engine: new HeatEngine({
+      readTracks: async (ids) => (await openStore()).readTracks(ids),
+      pause: yieldToUi,
+      publish,
+      withdraw: (url) => new File(url).delete(),
+    }),
+    death: new Promise(() => {}),
+    emptyUrl: publish(new Picture().toText()),
+    close: removeFolder,
+  };
+}

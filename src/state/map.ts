@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { create } from 'zustand';
+import { limitRoutes } from '@/core/entitlement/access';
+import type { Position } from '@/core/geo/position';
+import type { Viewport } from '@/core/heat/camera';
+import { createColorScale, type ColorScale } from '@/core/heat/colors';
+import { countShown, TIMELINE_STOPS } from '@/core/heat/timeline';
+import { rememberLast } from '@/core/remember-last';
+import type { Workout } from '@/core/workout/workout';
+import { useAccess, useColorMode } from './entitlement';
+import { useFilteredWorkouts } from './filters';
+import { usePreferences } from './preferences';
+
+interface MapState {
+  /** Null until the map has been on screen. */
+  viewport: Viewport | null;
+  /** A place that another screen asked for, until the map has gone there. */
+  focus: Position | null;
+  /** The timeline's position. */
+  stop: number;
+  motion: 'still' | 'dragging' | 'playing';
+}
+
+export const useMap = create<MapState>(() => ({
+  viewport: null,
+  focus: null,
+  stop: TIMELINE_STOPS,
+  motion: 'still',
+}));
+
+export function showWholeTimeline(): void {
+  useMap.setState({ stop: TIMELINE_STOPS, motion: 'still' });
+}
+
+// A position on one timeline means nothing on another.
+usePreferences.subscribe((now, before) => {
+  const filters = ['activities', 'period', 'periodOffset', 'customRange'] as const;
+  if (filters.some((filter) => now[filter] !== before[filter])) showWholeTimeline();
+});
+
+/** Opens the Map tab with this place in the middle. */
+export function showOnMap({ lat, lon }: Position): void {
+  showWholeTimeline();
+  useMap.setState({ focus: { lat, lon } });
+  router.navigate('/');
+}
+
+const sharedRoutes = rememberLast(limitRoutes<Workout>);
+
+/** What the filters and the free tier leave to draw, in start order. */
+export function useMapRoutes(): Workout[] {
+  return sharedRoutes(useFilteredWorkouts(), useAccess());
+}
+
+/** The routes on the map now: those of `useMapRoutes` that the timeline has reached. */
+export function useVisibleWorkouts(): Workout[] {
+  const routes = useMapRoutes();
+  const shown = useMap(({ stop }) => countShown(routes, stop));
+  return useMemo(() => routes.slice(0, shown), [routes, shown]);
+}
+
+/** The map's colours. They come from every filtered workout, wherever the camera and timeline are. */
+export function useMapScale(): ColorScale {
+  const workouts = useFilteredWorkouts();
+  const mode = useColorMode();
+  const palette = usePreferences((preferences) => preferences.palette);
+  const colorBlindSlope = usePreferences((preferences) => preferences.colorBlindSlope);
+  return useMemo(
+    () => createColorScale(workouts, { mode, palette, colorBlindSlope }),
+    [workouts, mode, palette, colorBlindSlope],
+  );
+}
