@@ -45,9 +45,12 @@ export function createFormat(units: Units, locale: string) {
         maximumFractionDigits: digits,
       }),
   );
+  const plain = new Intl.NumberFormat(locale);
   const dates = (options: Intl.DateTimeFormatOptions) => {
     let formatter: Intl.DateTimeFormat | undefined;
-    return (time: number) => (formatter ??= new Intl.DateTimeFormat(locale, options)).format(time);
+    // Periods are Gregorian months and years, so their names must be too.
+    const create = () => new Intl.DateTimeFormat(locale, { calendar: 'gregory', ...options });
+    return (time: number) => (formatter ??= create()).format(time);
   };
   const speed = (mps: number): Quantity => ({
     value: tenths.format((mps * 3600) / metresPerUnit),
@@ -58,9 +61,12 @@ export function createFormat(units: Units, locale: string) {
     units,
     metresPerUnit,
     count: (n: number) => whole.format(n),
+    /** With only the decimals that it needs, as on a chart's axis. */
+    number: (n: number) => plain.format(n),
     distance(metres: number): Quantity {
       const value = metres / metresPerUnit;
-      const digits = value < 10 ? hundredths : value < 1000 ? tenths : whole;
+      // The limits allow for rounding up, so that 9.999 does not read 10.00.
+      const digits = value < 9.995 ? hundredths : value < 999.95 ? tenths : whole;
       return { value: digits.format(value), unit: units };
     },
     height(metres: number | null): Quantity {

@@ -43,7 +43,7 @@ const schema = v.object({
   explorerTiles: v.fallback(v.boolean(), false),
   zonesOnMap: v.fallback(v.boolean(), false),
   camera: v.fallback(
-    v.nullable(v.object({ lat: v.number(), lon: v.number(), zoom: v.number() })),
+    v.nullable(v.object({ lat: within({ min: -90, max: 90 }), lon: v.number(), zoom: v.number() })),
     null,
   ),
 });

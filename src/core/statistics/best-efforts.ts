@@ -1,7 +1,8 @@
+import { EFFORTS } from '../analysis/best-efforts';
 import { groupBy } from '../library/groups';
 import { SPORTS, type Sport } from '../workout/sport';
 import type { Workout } from '../workout/workout';
-import { believableSpeedMps } from './records';
+import { recordSpeedMps } from './records';
 
 export interface Effort {
   workout: Workout;
@@ -21,16 +22,17 @@ export interface EffortHistory {
   years: YearsBest[];
 }
 
-const NAMES: Record<number, string> = { 1609: '1 mile', 21097: 'Half marathon', 42195: 'Marathon' };
+const NAMES = new Map(
+  Object.values(EFFORTS).flatMap((efforts) => efforts.map((each) => [each.distanceM, each.name])),
+);
 
 /** Race distances keep their names in either unit. */
 export function effortName(distanceM: number): string {
-  return NAMES[Math.floor(distanceM)] ?? `${distanceM / 1000} km`;
+  return NAMES.get(distanceM) ?? `${distanceM} m`;
 }
 
 function competingEfforts(workout: Workout) {
-  const competes = !workout.excluded && believableSpeedMps(workout) !== null;
-  return (competes && workout.route?.bestEfforts) || [];
+  return (recordSpeedMps(workout) !== null && workout.route?.bestEfforts) || [];
 }
 
 /** The fastest of one year at each distance. */

@@ -3,9 +3,9 @@ import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths'
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { groupBy } from '../library/groups';
 import type { TimeRange } from '../library/periods';
-import type { Sport } from '../workout/sport';
+import { SPORTS, type Sport } from '../workout/sport';
 import type { Workout } from '../workout/workout';
-import { believableSpeedMps, eligibleForRecords } from './records';
+import { recordSpeedMps } from './records';
 import { totalsOf } from './totals';
 
 const FEWEST_MONTHS_SHOWN = 12;
@@ -29,12 +29,21 @@ export function monthlyDistance(workouts: Workout[]): MonthlyAverages {
   return averages(workouts, (month) => totalsOf(month).distanceM / month.length);
 }
 
+function paced(workouts: Workout[], sport: Sport): Workout[] {
+  return workouts.filter((workout) => workout.type === sport && recordSpeedMps(workout) !== null);
+}
+
+/** The sports that have a pace here, the most frequent first. */
+export function pacedSports(workouts: Workout[]): Sport[] {
+  return SPORTS.map((sport) => ({ sport, count: paced(workouts, sport).length }))
+    .filter(({ count }) => count > 0)
+    .sort((a, b) => b.count - a.count)
+    .map(({ sport }) => sport);
+}
+
 /** Seconds per metre, of one sport: a month of rides and walks together has no meaningful pace. */
 export function monthlyPace(workouts: Workout[], sport: Sport): MonthlyAverages {
-  const paced = eligibleForRecords(workouts).filter(
-    (workout) => workout.type === sport && believableSpeedMps(workout) !== null,
-  );
-  return averages(paced, (month) => {
+  return averages(paced(workouts, sport), (month) => {
     const { durationS, distanceM } = totalsOf(month);
     return durationS / distanceM;
   });

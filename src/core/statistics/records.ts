@@ -1,3 +1,4 @@
+import { LIMITS } from '../workout/limits';
 import { SPORTS } from '../workout/sport';
 import type { Climb, Descent } from '../workout/summary';
 import type { Workout } from '../workout/workout';
@@ -31,9 +32,11 @@ export function eligibleForRecords(workouts: readonly Workout[]): Workout[] {
   return workouts.filter((workout) => !workout.excluded);
 }
 
-/** Null where the workout is too short to have a pace, or too fast for its sport. */
-export function believableSpeedMps({ distanceM, durationS }: Workout): number | null {
-  return distanceM >= SHORTEST_PACED_M && durationS > 0 ? distanceM / durationS : null;
+/** Null where the workout is excluded, too short to have a pace, or too fast for its sport. */
+export function recordSpeedMps({ type, excluded, distanceM, durationS }: Workout): number | null {
+  const mps = distanceM / durationS;
+  const believable = distanceM >= SHORTEST_PACED_M && mps <= LIMITS[type].averageMps;
+  return believable && !excluded ? mps : null;
 }
 
 /** Of equals the first wins, so a record has to be beaten. Zero is no record. */
@@ -58,8 +61,7 @@ export function recordsOf(workouts: readonly Workout[]): Records {
     durationS: best(workouts, (workout) => workout.durationS),
     paces: SPORTS.flatMap(
       (sport) =>
-        best(workouts, (workout) => (workout.type === sport ? believableSpeedMps(workout) : 0)) ??
-        [],
+        best(workouts, (workout) => (workout.type === sport ? recordSpeedMps(workout) : 0)) ?? [],
     ),
     totalGainM: biggestGain && { workout: biggestGain.workout, value: totalGainM },
   };

@@ -1,0 +1,60 @@
+import fc from 'fast-check';
+import { SPORTS } from '../src/core/workout/sport';
+
+// Workouts as screens see them, for tests of what is worked out from summaries alone.
+
+let made = 0;
+
+/** `start` is a time, or a local date and time such as `2024-05-04T07:00`. */
+export function workoutAt(start, fields = {}) {
+  const id = `workout-${made++}`;
+  return {
+    id,
+    recordingIds: [id],
+    name: null,
+    type: 'cycling',
+    start: +new Date(start),
+    durationS: 3600,
+    distanceM: 10_000,
+    energyKcal: null,
+    elevGainM: null,
+    route: null,
+    favorite: false,
+    excluded: false,
+    ...fields,
+  };
+}
+
+export const anyTime = fc.integer({ min: Date.UTC(2015, 0), max: Date.UTC(2020, 0) });
+
+/** In start order. */
+export const anyHistory = fc
+  .array(
+    fc.tuple(
+      anyTime,
+      fc.record({
+        type: fc.constantFrom(...SPORTS),
+        distanceM: fc.nat(60_000),
+        durationS: fc.nat(20_000),
+        elevGainM: fc.option(fc.nat(2000)),
+        energyKcal: fc.option(fc.nat(3000)),
+        favorite: fc.boolean(),
+        excluded: fc.boolean(),
+      }),
+    ),
+    { maxLength: 60, size: 'max' },
+  )
+  .map((all) => all.sort(([a], [b]) => a - b).map(([start, fields]) => workoutAt(start, fields)));
+
+/** With half-hour offsets, a half-hour clock change, and changes at midnight (Brazil, Cuba). */
+export const TIME_ZONES = [
+  'UTC',
+  'Europe/London',
+  'America/Los_Angeles',
+  'America/Sao_Paulo',
+  'America/Asuncion',
+  'America/Havana',
+  'Asia/Kolkata',
+  'Australia/Lord_Howe',
+  'Pacific/Kiritimati',
+];
