@@ -18,7 +18,8 @@ config.resolver.resolveRequest = (context, name, platform) => {
     return { type: 'sourceFile', filePath: join(__dirname, PREVIEW_FILES[name]) };
   }
   // tslib's ES module wrapper, which ECharts reaches, imports a default that Metro does not give.
-  const settings = name === 'tslib' ? { ...context, unstable_enablePackageExports: false } : context;
+  const settings =
+    name === 'tslib' ? { ...context, unstable_enablePackageExports: false } : context;
   return context.resolveRequest(settings, name, platform);
 };
 

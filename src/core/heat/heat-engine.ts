@@ -84,7 +84,7 @@ export class HeatEngine {
     const used: Coarse[] = [];
     let hole = inner;
 
-    for (let zoom = viewport.zoom; scene.routes.some((route) => leaves(hole, route)); ) {
+    for (let zoom = viewport.zoom; scene.routes.some((route) => leaves(hole, route));) {
       zoom -= COARSER;
       const wider = { ...viewport, zoom };
       let ring = this.coarse.find((cached) => covers(cached, wider, 1));
@@ -120,7 +120,10 @@ export class HeatEngine {
     const picture = new Picture();
     latest.forEach((route, i) => {
       const age = latest.length - 1 - i;
-      const color = heatColor(scene.scale.mode === 'plain' ? scene.scale.palette : 'mono', 1 - age / 10);
+      const color = heatColor(
+        scene.scale.mode === 'plain' ? scene.scale.palette : 'mono',
+        1 - age / 10,
+      );
       const width = scene.lineWidth * (1.5 - age / 4);
       const lines = this.shelf.lines(route, { ...coverage, hidden: scene.hidden });
       const pieces = lines.map((line) => ({ ...line, layer: 0, color, width }));
@@ -134,7 +137,10 @@ export class HeatEngine {
     const { routes, hidden } = this.currentScene();
     const [x, y] = [mercatorX(lon), mercatorY(lat)];
     const reach = TAP_POINTS / pointsPerWorld(zoom);
-    const road = Math.max(SAME_ROAD.points / pointsPerWorld(zoom), SAME_ROAD.metres / metresPerUnit(lat));
+    const road = Math.max(
+      SAME_ROAD.points / pointsPerWorld(zoom),
+      SAME_ROAD.metres / metresPerUnit(lat),
+    );
     const box: Box = [x - reach - road, y - reach - road, x + reach + road, y + reach + road];
     const near = routes.slice(0, countShown(routes, stop)).filter((route) => touches(box, route));
     await this.shelf.load(near);

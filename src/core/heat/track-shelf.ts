@@ -32,7 +32,9 @@ const turnsTo = (box: Box, route: HeatRoute) =>
 export function touches(box: Box, route: HeatRoute): boolean {
   const own = route.box;
   const turns = turnsTo(box, route);
-  return own[0] + turns <= box[2] && own[2] + turns >= box[0] && own[1] <= box[3] && own[3] >= box[1];
+  return (
+    own[0] + turns <= box[2] && own[2] + turns >= box[0] && own[1] <= box[3] && own[3] >= box[1]
+  );
 }
 
 /** Keeps the tracks that have been looked at, as stored. */
@@ -57,7 +59,11 @@ export class TrackShelf {
     const turns = turnsTo(box, route);
     let lines: TrackLine[];
     try {
-      lines = decodeTrack(bytes, { zoom, mode, box: [box[0] - turns, box[1], box[2] - turns, box[3]] });
+      lines = decodeTrack(bytes, {
+        zoom,
+        mode,
+        box: [box[0] - turns, box[1], box[2] - turns, box[3]],
+      });
     } catch (error) {
       if (error instanceof RangeError) return [];
       throw error;
