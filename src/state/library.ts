@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { ANALYSIS_VERSION } from '@/core/analysis/prepare-workout';
+import { ANALYSIS_VERSION } from '@/core/analysis/version';
 import { errorMessage } from '@/core/error-message';
 import { Contents } from '@/core/library/contents';
 import { resolveLibrary } from '@/core/library/resolve-workouts';

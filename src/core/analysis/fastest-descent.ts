@@ -1,26 +1,75 @@
 import { positionAt, type MeasuredRoute } from '../route/measured-route';
+import type { Span } from '../route/series';
 import { LIMITS } from '../workout/limits';
 import type { Sport } from '../workout/sport';
 import type { Descent } from '../workout/summary';
 
 const HELD_MS = 10_000;
 const DESCENT_GRADE = -0.03;
+/** Acceleration is judged between stretches this long, over which a receiver's scatter evens out. */
+const STRETCH_MS = 3000;
+/** Any change of speed may take this long less than it seems to. */
+const SLACK_S = 3;
+/** A position that stalled may still be catching up so long afterwards. */
+const CATCH_UP_MS = 60_000;
+/** A device's own speed comes from Doppler shift or a wheel, and does not jump with the position. */
+const ABOVE_DEVICE_SPEED = 1.05;
 
 /** The highest speed held for ten seconds down a slope of 3% or more. */
 export function fastestDescent(route: MeasuredRoute, sport: Sport): Descent | null {
   const { time, distanceM, altitudeM } = route;
+  const { topMps, accelerationMps2 } = LIMITS[sport];
   let best = { mps: 0, middle: 0 };
-  for (const [from, to] of route.altitudeSpans) {
+  for (const span of route.altitudeSpans) {
+    const [from, to] = span;
     let first = from;
     for (let last = from + 1; last < to; last++) {
       while (time[last] - time[first + 1] >= HELD_MS) first++;
       const ms = time[last] - time[first];
       const run = distanceM[last] - distanceM[first];
-      const mps = (1000 * run) / ms;
-      if (ms < HELD_MS || mps <= best.mps || mps > LIMITS[sport].topMps) continue;
-      if (altitudeM[last] - altitudeM[first] <= DESCENT_GRADE * run)
-        best = { mps, middle: (first + last) >> 1 };
+      if (1000 * run <= best.mps * ms || ms < HELD_MS) continue;
+      if (altitudeM[last] - altitudeM[first] > DESCENT_GRADE * run) continue;
+      const middle = (first + last) >> 1;
+      if (route.slopePct[middle] > 100 * DESCENT_GRADE) continue;
+      const mps = Math.min((1000 * run) / ms, ABOVE_DEVICE_SPEED * deviceSpeed(route, first, last));
+      if (mps > best.mps && mps <= topMps && isSteady(route, span, first, last, accelerationMps2)) {
+        best = { mps, middle };
+      }
     }
   }
   return best.mps > 0 ? { mps: best.mps, ...positionAt(route, best.middle) } : null;
+}
+
+/** The highest that the device reported; infinite where it reported none. */
+function deviceSpeed({ deviceSpeedMps }: MeasuredRoute, first: number, last: number): number {
+  let highest = 0;
+  for (let i = first; i <= last; i++) if (deviceSpeedMps[i] > highest) highest = deviceSpeedMps[i];
+  return highest || Infinity;
+}
+
+/** Whether `first` to `last` holds no impossible change of speed, and follows no stall. */
+function isSteady(
+  { time, distanceM }: MeasuredRoute,
+  [from]: Span,
+  first: number,
+  last: number,
+  maxMps2: number,
+): boolean {
+  let later = null;
+  let leapsLater = false;
+  for (let end = last, start = last; end > from; end = start) {
+    if (time[first] - time[end] > CATCH_UP_MS) break;
+    while (start > from && time[end] - time[start] < STRETCH_MS) start--;
+    const seconds = (time[end] - time[start]) / 1000;
+    const mps = (distanceM[end] - distanceM[start]) / seconds;
+    if (later) {
+      const change = later.mps - mps;
+      if (Math.abs(change) > maxMps2 * (SLACK_S + (seconds + later.seconds) / 2)) {
+        if (end >= first || (change < 0 && leapsLater)) return false;
+        leapsLater ||= change > 0;
+      }
+    }
+    later = { mps, seconds };
+  }
+  return true;
 }

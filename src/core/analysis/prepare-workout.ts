@@ -12,9 +12,7 @@ import type { PreparedWorkout } from '../workout/summary';
 import { guessSport, sportOfSpeeds } from './guess-sport';
 import { summariseRoute } from './summarise-route';
 import { totalsOf } from './totals';
-
-/** Raise it when a figure or the track changes: stored workouts are then analysed again. */
-export const ANALYSIS_VERSION = 1;
+import { ANALYSIS_VERSION } from './version';
 
 /** The message is a reason fit for the import report. */
 export class NotAWorkout extends Error {}

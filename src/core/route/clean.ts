@@ -8,12 +8,15 @@ const GAP_M = 200;
 const GAP_AFTER_PAUSE_M = 100;
 /** In a sparse recording a gap is this many ordinary steps. */
 const GAP_STEPS = 6;
+/** The way past a glitch this brief is known well enough to draw. */
+const LONGEST_MENDED_MS = 60_000;
 const GAP_MS = 24 * 3600_000;
 
 /** Drops what the receiver got wrong and marks where the line breaks. The same for every sport. */
 export function cleanPoints(points: Points): Fixes {
   const fixes = readFixes(points);
-  for (const find of [findSpikes, findStalls, findJumps]) dropFixes(fixes, find(fixes));
+  for (const find of [findSpikes, findStalls, findJumps])
+    dropFixes(fixes, find(fixes), LINK.mended);
   markGaps(fixes);
   dropFixes(fixes, findStrays(fixes));
   return fixes;
@@ -24,7 +27,10 @@ function markGaps({ time, stepM, link, length }: Fixes): void {
   for (let i = 1; i < length; i++) {
     const metres = stepM[i];
     const ms = time[i] - time[i - 1];
-    const far = metres > sparseGapM && metres > (link[i] ? GAP_AFTER_PAUSE_M : GAP_M);
+    const far =
+      metres > sparseGapM &&
+      metres > (link[i] === LINK.resumed ? GAP_AFTER_PAUSE_M : GAP_M) &&
+      !(link[i] === LINK.mended && ms <= LONGEST_MENDED_MS);
     if (far || ms > GAP_MS || 1000 * metres > MAX_SPEED_MPS * ms) link[i] = LINK.broken;
   }
 }

@@ -4,7 +4,7 @@ import type { Points } from './points';
 const MAX_ACCURACY_M = 50;
 
 /** How a fix follows the one before it. The highest survives when fixes between them are dropped. */
-export const LINK = { recorded: 0, resumed: 1, broken: 2 };
+export const LINK = { recorded: 0, mended: 1, resumed: 2, broken: 3 };
 
 /** The working copy that cleaning shortens in place. Times strictly ascend. */
 export interface Fixes {
@@ -97,14 +97,14 @@ export function stepSpeed({ stepM, time }: Fixes, i: number): number {
   return (1000 * stepM[i]) / (time[i] - time[i - 1]);
 }
 
-/** Takes out the fixes at these ascending indexes. */
-export function dropFixes(fixes: Fixes, dropped: number[]): void {
+/** Takes out the fixes at these ascending indexes, and links what is left by at least `leaves`. */
+export function dropFixes(fixes: Fixes, dropped: number[], leaves = LINK.recorded): void {
   const { time, lat, lon, altitudeM, deviceSpeedMps, link, stepM, length } = fixes;
   const columns = [time, lat, lon, altitudeM, deviceSpeedMps, link, stepM];
   dropped.forEach((index, k) => {
     const from = index + 1;
     const to = dropped[k + 1] ?? length;
-    if (from < length && link[index] > link[from]) link[from] = link[index];
+    if (from < length) link[from] = Math.max(leaves, link[index], link[from]);
     if (from === to) return;
     const target = index - k;
     for (const column of columns) column.copyWithin(target, from, to);

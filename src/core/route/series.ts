@@ -1,8 +1,17 @@
 /** Enough for a median that is good to a few percent. */
 const SAMPLES = 300;
 
-/** The median of `valueAt` over an even sample of `[from, to)`, passing over NaN; 0 if none. */
 export function sampledMedian(from: number, to: number, valueAt: (i: number) => number): number {
+  return sampledQuantile(0.5, from, to, valueAt);
+}
+
+/** A quantile of `valueAt` over an even sample of `[from, to)`, passing over NaN; 0 if none. */
+export function sampledQuantile(
+  share: number,
+  from: number,
+  to: number,
+  valueAt: (i: number) => number,
+): number {
   const count = Math.max(0, Math.min(SAMPLES, to - from));
   const values = new Float64Array(count);
   let known = 0;
@@ -10,7 +19,7 @@ export function sampledMedian(from: number, to: number, valueAt: (i: number) => 
     const value = valueAt(from + Math.floor((k * (to - from)) / count));
     if (!Number.isNaN(value)) values[known++] = value;
   }
-  return known > 0 ? values.subarray(0, known).sort()[known >> 1] : 0;
+  return known > 0 ? values.subarray(0, known).sort()[Math.floor(share * known)] : 0;
 }
 
 /** The first index whose value is at least `target`, or the last index where none is. */

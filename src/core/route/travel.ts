@@ -59,7 +59,7 @@ export function measureMovingTime({ time, link, length }: Fixes, along: Float64A
   for (let i = 1; i < length; i++) {
     const metres = along[i] - along[i - 1];
     const seconds = (time[i] - time[i - 1]) / 1000;
-    const waited = seconds > longestStepS || link[i] !== LINK.recorded;
+    const waited = seconds > longestStepS || link[i] >= LINK.resumed;
     if (!waited && metres >= MOVING_MPS * seconds) total += seconds;
     // Whatever ground a wait covers took its usual time.
     else if (usualMps > 0) total += Math.min(seconds, metres / usualMps);

@@ -1,46 +1,59 @@
-import { activityOf, type Sport } from '../workout/sport';
+import type { Sport } from '../workout/sport';
 import { dropFixes, LINK, stepSpeed, type Fixes } from './fixes';
 import { findStrays } from './glitches';
+import { sampledQuantile } from './series';
 
-/**
- * A speed that only an engine holds for so long, and the speed below which the athlete has taken
- * over again. On foot it is above a cyclist's cruising, so a ride filed as a run keeps its line.
- */
+/** A speed that only an engine holds for so long, and one below which the athlete has taken over. */
 const ON_A_BIKE = { mps: 19, forMs: 120_000, leftMps: 11 };
-const ON_FOOT = { mps: 13, forMs: 45_000, leftMps: 5 };
-/** A cyclist does hold such speeds down a pass. */
+const ON_FOOT = { mps: 8.5, forMs: 60_000, leftMps: 5 };
+/** A cyclist does hold such speeds down a pass, but not these. */
 const COASTING_GRADE = -0.03;
 const COASTING_MPS = 27;
+const WALKING_MPS = 0.5;
 
 /** Takes out the stretches recorded in a car or on a train, and breaks the line there. */
 export function dropVehicleTravel(fixes: Fixes, sport: Sport): void {
-  const { mps, forMs, leftMps } = activityOf(sport) === 'cycling' ? ON_A_BIKE : ON_FOOT;
+  const { mps, forMs, leftMps } = sport !== 'cycling' && isOnFoot(fixes) ? ON_FOOT : ON_A_BIKE;
   const { time, stepM, link, altitudeM, length } = fixes;
-  const carried = (i: number) => link[i] !== LINK.broken && stepSpeed(fixes, i) > leftMps;
+  const linked = (i: number) => i > 0 && i < length && link[i] !== LINK.broken;
+  const faster = (i: number, than: number) => linked(i) && stepSpeed(fixes, i) > than;
+  // A fast train leaves only its pulling out and in: the rest was dropped as jumps.
+  const outran = (i: number) =>
+    faster(i, COASTING_MPS) &&
+    ((!linked(i + 1) && faster(i - 1, mps)) || (!linked(i - 1) && faster(i + 1, mps)));
+
   const dropped: number[] = [];
   let from = 0;
   let metres = 0;
   for (let i = 1; i < length; i++) {
-    if (link[i] === LINK.broken) {
-      from = i;
-      metres = 0;
-      continue;
+    if (link[i] !== LINK.broken) {
+      metres += stepM[i];
+      while (time[i] - time[from + 1] >= forMs) metres -= stepM[++from];
+      const ms = time[i] - time[from];
+      const held = ms >= forMs && 1000 * metres >= mps * ms;
+      const level = held && altitudeM[i] - altitudeM[from] > COASTING_GRADE * metres;
+      if (level || (held && (mps === ON_FOOT.mps || 1000 * metres >= COASTING_MPS * ms))) {
+        while (from < i - 1 && !faster(from + 1, leftMps)) from++;
+      } else if (stepM[i] > COASTING_MPS / 2 && outran(i)) {
+        from = i - 1;
+      } else {
+        continue;
+      }
+      while (faster(from, leftMps)) from--;
+      while (faster(i + 1, leftMps)) i++;
+      for (let k = from + 1; k < i; k++) dropped.push(k);
+      link[i] = LINK.broken;
     }
-    metres += stepM[i];
-    while (time[i] - time[from + 1] >= forMs) metres -= stepM[++from];
-    const ms = time[i] - time[from];
-    if (ms < forMs || 1000 * metres < mps * ms) continue;
-    const level = altitudeM[i] - altitudeM[from] > COASTING_GRADE * metres;
-    if (!level && 1000 * metres < COASTING_MPS * ms) continue;
-
-    while (from < i && !carried(from + 1)) from++;
-    while (from > 0 && carried(from)) from--;
-    while (i + 1 < length && carried(i + 1)) i++;
-    for (let k = from + 1; k < i; k++) dropped.push(k);
-    link[i] = LINK.broken;
     from = i;
     metres = 0;
   }
+  if (dropped.length === 0) return;
   dropFixes(fixes, dropped);
   dropFixes(fixes, findStrays(fixes));
+}
+
+/** A ride that was filed as a run is rarely slow, and must keep its line. */
+function isOnFoot(fixes: Fixes): boolean {
+  const movingMps = (i: number) => (stepSpeed(fixes, i) > WALKING_MPS ? stepSpeed(fixes, i) : NaN);
+  return sampledQuantile(0.35, 1, fixes.length, movingMps) < ON_FOOT.leftMps;
 }

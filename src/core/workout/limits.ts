@@ -6,6 +6,8 @@ interface Limits {
   averageMps: number;
   /** For ten seconds, downhill. */
   topMps: number;
+  /** Kept up for several seconds. */
+  accelerationMps2: number;
   /** Upwards, over a 200 m climb. */
   verticalMps: number;
   /** Rise over run of the steepest ground that the sport covers. */
@@ -13,8 +15,8 @@ interface Limits {
 }
 
 export const LIMITS: Record<Sport, Limits> = {
-  cycling: { averageMps: 17, topMps: 33, verticalMps: 0.6, grade: 0.45 },
-  running: { averageMps: 7, topMps: 10, verticalMps: 0.7, grade: 1 },
-  walking: { averageMps: 3.5, topMps: 5, verticalMps: 0.45, grade: 1 },
-  hiking: { averageMps: 3.5, topMps: 5, verticalMps: 0.45, grade: 1 },
+  cycling: { averageMps: 17, topMps: 33, accelerationMps2: 1, verticalMps: 0.6, grade: 0.45 },
+  running: { averageMps: 7, topMps: 10, accelerationMps2: 0.35, verticalMps: 0.7, grade: 1 },
+  walking: { averageMps: 3.5, topMps: 5, accelerationMps2: 0.15, verticalMps: 0.45, grade: 1 },
+  hiking: { averageMps: 3.5, topMps: 5, accelerationMps2: 0.15, verticalMps: 0.45, grade: 1 },
 };
