@@ -9,3 +9,14 @@ export function createPause(yieldToUi: () => Promise<void>): () => Promise<void>
     sliceEnd = performance.now() + SLICE_MS;
   };
 }
+
+export async function finishSteps<Result>(
+  steps: Generator<void, Result>,
+  pause: () => Promise<void>,
+): Promise<Result> {
+  for (;;) {
+    await pause();
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}

@@ -1,7 +1,7 @@
-import { useMemo } from 'react';
 import { create } from 'zustand';
 import { createFormat, type Format } from '@/core/library/format';
 import { readPreferences, type Preferences } from '@/core/library/preferences';
+import { rememberLast } from '@/core/remember-last';
 import { onSettingChangedElsewhere, readSetting, writeSetting } from '@/platform/key-value';
 import { locale } from '@/platform/locale';
 import { showNotice } from './notice';
@@ -47,8 +47,10 @@ export function setPreferences(changes: Partial<Preferences>): void {
   }
 }
 
+const sharedFormat = rememberLast(createFormat);
+
 /** Writes figures and dates in the user's units and locale. */
 export function useFormat(): Format {
   const units = usePreferences((preferences) => preferences.units) ?? locale.units;
-  return useMemo(() => createFormat(units, locale.tag), [units]);
+  return sharedFormat(units, locale.tag);
 }

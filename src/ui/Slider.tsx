@@ -1,4 +1,4 @@
-import { useRef, useState, type KeyboardEvent } from 'react';
+import { useRef, useState, type KeyboardEvent, type ReactNode } from 'react';
 import {
   StyleSheet,
   View,
@@ -9,6 +9,8 @@ import {
 import { SLANT, TAP_TARGET, useColors } from './theme';
 
 const THUMB_WIDTH = 16;
+/** From each side of the slider to the end of its track. */
+export const SLIDER_INSET = THUMB_WIDTH / 2;
 
 interface Props {
   label: string;
@@ -23,10 +25,12 @@ interface Props {
   /** Called as a finger or the mouse takes hold of the slider and lets go. */
   onDragging?(dragging: boolean): void;
   style?: StyleProp<ViewStyle>;
+  /** Drawn in place of the track and thumb, over the same width. */
+  children?: ReactNode;
 }
 
 export function Slider(props: Props) {
-  const { label, value, valueText, min, max, step, onChange, onDragging, style } = props;
+  const { label, value, valueText, min, max, step, onChange, onDragging, style, children } = props;
   const colors = useColors();
   const [dragging, setDragging] = useState(false);
   const track = useRef({ pageX: 0, width: 0 }).current;
@@ -45,7 +49,7 @@ export function Slider(props: Props) {
     onDragging?.(held);
   };
   const grab = (event: GestureResponderEvent) => {
-    track.pageX = event.nativeEvent.pageX - event.nativeEvent.locationX + THUMB_WIDTH / 2;
+    track.pageX = event.nativeEvent.pageX - event.nativeEvent.locationX + SLIDER_INSET;
     hold(true);
     follow(event);
   };
@@ -93,15 +97,19 @@ export function Slider(props: Props) {
       onResponderTerminate={() => hold(false)}
       style={[styles.slider, style]}
     >
-      <View style={[styles.track, { backgroundColor: colors.rule }]}>
-        <View style={[styles.filled, { width: position, backgroundColor: colors.accent }]} />
-        <View
-          style={[
-            styles.thumb,
-            { left: position, backgroundColor: dragging ? colors.accent : colors.text },
-          ]}
-        />
-      </View>
+      {children ? (
+        <View style={styles.custom}>{children}</View>
+      ) : (
+        <View style={[styles.track, { backgroundColor: colors.rule }]}>
+          <View style={[styles.filled, { width: position, backgroundColor: colors.accent }]} />
+          <View
+            style={[
+              styles.thumb,
+              { left: position, backgroundColor: dragging ? colors.accent : colors.text },
+            ]}
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -110,13 +118,14 @@ const styles = StyleSheet.create({
   slider: {
     height: TAP_TARGET,
     justifyContent: 'center',
-    paddingHorizontal: THUMB_WIDTH / 2,
+    paddingHorizontal: SLIDER_INSET,
     cursor: 'pointer',
     // For the browser, which would otherwise scroll the page or select text during a drag.
     ...{ touchAction: 'none', userSelect: 'none' },
   },
   // Touches must land on the slider itself, since their position is relative to what they hit.
   track: { height: 4, pointerEvents: 'none' },
+  custom: { flex: 1, pointerEvents: 'none' },
   filled: { height: 4 },
   thumb: {
     position: 'absolute',

@@ -2,6 +2,7 @@ import { prepareInSteps } from '../analysis/prepare-workout';
 import { decodeRoute } from '../route/codec';
 import { measureRoute } from '../route/measure-route';
 import { allocatePoints } from '../route/points';
+import { finishSteps } from '../time-slices';
 import type { Sport } from '../workout/sport';
 import type { PreparedWorkout, Summary } from '../workout/summary';
 
@@ -27,9 +28,7 @@ export async function reanalyse(
     { ...recorded, points: storedPoints(route) },
     { id, importedAt, type },
   );
-  for (;;) {
-    await pause();
-    const { done, value } = steps.next();
-    if (done) return { ...value, summary: { ...value.summary, recorded } };
-  }
+  const { summary, ...rest } = await finishSteps(steps, pause);
+  // The same facts object, which is how a commit knows that they are still the stored ones.
+  return { ...rest, summary: { ...summary, recorded } };
 }
