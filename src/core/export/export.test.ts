@@ -1,0 +1,64 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+import { expect, test } from 'vitest';
+import { NOON, summaryOf } from '../../../test/stored-workouts';
+import { resolveWorkouts } from '../library/resolve-workouts';
+import { datedFileName } from './file-name';
+import { workoutsCsv } from './workouts-csv';
+
+function csvOf(name, units = 'km') {
+  const summary = { ...summaryOf('a', 0, 60, { name }), distanceM: 16_093.44, elevGainM: 304.8 };
+  return workoutsCsv(resolveWorkouts([summary], new Map([['a', { favorite: true }]])), units);
+}
+const parse = (csv, options) => Papa.parse(csv, { skipEmptyLines: true, ...options }).data;
+
+test('the CSV has one row per workout in the chosen units, with unknowns left empty', () => {
+  expect(parse(csvOf('Côte, "the" wall', 'mi'), { header: true })).toMatchObject([
+    {
+      Name: 'Côte, "the" wall',
+      Type: 'Ride',
+      'Distance (mi)': '10',
+      'Duration (s)': '3600',
+      'Average speed (mph)': '10',
+      'Elevation gain (ft)': '1000',
+      'Energy (kcal)': '',
+      Favorite: 'yes',
+      'Start (UTC)': '2024-05-04T12:00:00.000Z',
+    },
+  ]);
+});
+
+test('no name becomes a formula, whichever separator the spreadsheet expects', () => {
+  const piece = fc.constantFrom(
+    '=1+1',
+    '+A1',
+    '-2',
+    '@SUM(A1)',
+    ';',
+    ',',
+    '\t',
+    '\n',
+    '"',
+    ' ',
+    'x',
+  );
+  const name = fc.array(piece, { maxLength: 5 }).map((pieces) => pieces.join(''));
+  fc.assert(
+    fc.property(name, fc.constantFrom(',', ';', '\t'), (name, delimiter) => {
+      for (const cell of parse(csvOf(name), { delimiter }).flat()) {
+        expect(cell).not.toMatch(/^\s*[=+\-@]/);
+      }
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
+});
+
+test.each([
+  ['Morning Ride', 'Morning Ride'],
+  ['../../etc/passwd', 'etc passwd'],
+  ['a\\b:c*?"<>|#%\u0000\n.exe\u202e', 'a b c exe'],
+  ['Höhenweg 高尾山 🚴', 'Höhenweg 高尾山'],
+  ['𠮷'.repeat(500), '𠮷'.repeat(50)],
+])('the file name of title %#', (title, expected) => {
+  expect(datedFileName(NOON, title)).toMatch(new RegExp(`^2024-05-0\\d ${expected}$`));
+});

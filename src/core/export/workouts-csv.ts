@@ -1,0 +1,40 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import Papa from 'papaparse';
+import { METRES_PER_FOOT, METRES_PER_UNIT, SPORT_NAMES } from '../library/format';
+import type { Units } from '../library/preferences';
+import { workoutTitle } from '../library/workout-title';
+import type { Workout } from '../workout/workout';
+
+/** Without it Excel reads the file in the computer's old code page. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+/** Also after a semicolon, tab or line end, where a spreadsheet set up otherwise starts a cell. */
+const FORMULA_START = /(^|[;\t\r\n])(?=[\s"]*[=+\-@＝＋－＠])/g;
+
+const asText = (text: string) => text.replace(FORMULA_START, "$1'");
+const round = (value: number | null, digits = 0) =>
+  value === null ? null : +value.toFixed(digits);
+
+export function workoutsCsv(workouts: readonly Workout[], units: Units): string {
+  const metric = units === 'km';
+  const [unitM, heightUnitM] = [METRES_PER_UNIT[units], metric ? 1 : METRES_PER_FOOT];
+  const columns: Record<string, (workout: Workout) => string | number | null> = {
+    Start: ({ start }) => lightFormat(start, 'yyyy-MM-dd HH:mm:ss'),
+    Name: (workout) => asText(workoutTitle(workout)),
+    Type: ({ type }) => SPORT_NAMES[type],
+    [`Distance (${units})`]: ({ distanceM }) => round(distanceM / unitM, 3),
+    'Duration (s)': ({ durationS }) => round(durationS),
+    [`Average speed (${metric ? 'km/h' : 'mph'})`]: ({ distanceM, durationS }) =>
+      round(durationS > 0 ? (distanceM / unitM / durationS) * 3600 : null, 2),
+    [`Elevation gain (${metric ? 'm' : 'ft'})`]: ({ elevGainM }) =>
+      round(elevGainM && elevGainM / heightUnitM),
+    'Energy (kcal)': ({ energyKcal }) => round(energyKcal),
+    Favorite: ({ favorite }) => (favorite ? 'yes' : 'no'),
+    Route: ({ route }) => (route ? 'yes' : 'no'),
+    'Start (UTC)': ({ start }) => new Date(start).toISOString(),
+    Source: ({ recorded }) => asText(recorded.source),
+  };
+  const cells = Object.values(columns);
+  const rows = workouts.map((workout) => cells.map((cell) => cell(workout)));
+  return `${BYTE_ORDER_MARK}${Papa.unparse([Object.keys(columns), ...rows])}\r\n`;
+}
