@@ -1,4 +1,5 @@
 import { mercatorX, mercatorY, metresPerUnit } from '../geo/mercator';
+import type { TrackLine } from '../heat/track';
 import type { Zone } from './zones';
 
 /** A zone on the Mercator unit square. */
@@ -14,6 +15,16 @@ export function zoneCircles(zones: Zone[]): Circle[] {
     y: mercatorY(lat),
     radius: radiusM / metresPerUnit(lat),
   }));
+}
+
+/** What is left of the lines outside the circles. Apply it after simplifying, never before. */
+export function clipLines(lines: TrackLine[], circles: Circle[]): TrackLine[] {
+  return lines.flatMap((line) => {
+    const spans = spansOutside(line.x, line.y, 0, line.x.length, circles);
+    const parts = [];
+    for (let i = 0; i < spans.length; i += 2) parts.push(sliceLine(line, spans[i], spans[i + 1]));
+    return parts;
+  });
 }
 
 /**
@@ -91,4 +102,17 @@ export function valueAt(column: ArrayLike<number>, index: number): number {
   return whole === index
     ? column[whole]
     : column[whole] + (column[whole + 1] - column[whole]) * (index - whole);
+}
+
+/** Between two fractional vertex indexes. */
+export function sliceLine(line: TrackLine, from: number, to: number): TrackLine {
+  if (from === 0 && to === line.x.length - 1) return line;
+  const [first, last] = [Math.floor(from), Math.ceil(to)];
+  const cut = (column: number[]) => {
+    const part = column.slice(first, last + 1);
+    part[0] = valueAt(column, from);
+    part[part.length - 1] = valueAt(column, to);
+    return part;
+  };
+  return { x: cut(line.x), y: cut(line.y), value: line.value.slice(first, last + 1) };
 }

@@ -1,6 +1,6 @@
 import { latitudeOf, metresPerUnit } from '../geo/mercator';
 import type { TrackLine } from '../heat/track';
-import { spansOutside, valueAt, zoneCircles, type Circle } from './clip';
+import { clipLines, sliceLine, zoneCircles, type Circle } from './clip';
 import { activeZones, type Privacy } from './zones';
 
 const TRIM_M = { min: 100, max: 300 };
@@ -29,12 +29,7 @@ export function createHide(privacy: Privacy): Hide {
       return Math.min(most, (TRIM_M.min + share * (TRIM_M.max - TRIM_M.min)) / worldM);
     });
     const stride = STRIDE_M / worldM;
-    return trim(trim(lines, atStart, stride, 1), atEnd, stride, -1).flatMap((line) => {
-      const spans = spansOutside(line.x, line.y, 0, line.x.length, circles);
-      const parts = [];
-      for (let i = 0; i < spans.length; i += 2) parts.push(slice(line, spans[i], spans[i + 1]));
-      return parts;
-    });
+    return clipLines(trim(trim(lines, atStart, stride, 1), atEnd, stride, -1), circles);
   };
 }
 
@@ -81,24 +76,13 @@ function trim(lines: TrackLine[], length: number, stride: number, direction: 1 |
       const moved = Math.hypot(x[i] - x[anchor], y[i] - y[anchor]);
       if (moved > left) {
         const cut = i - (direction * (moved - left)) / (moved - before);
-        return direction === 1 ? [slice(line, cut, last), ...kept] : [...kept, slice(line, 0, cut)];
+        return direction === 1
+          ? [sliceLine(line, cut, last), ...kept]
+          : [...kept, sliceLine(line, 0, cut)];
       }
       before = moved;
       if (moved >= stride) [anchor, left, before] = [i, left - moved, 0];
     }
   }
   return kept;
-}
-
-/** Between two fractional vertex indexes. */
-function slice(line: TrackLine, from: number, to: number): TrackLine {
-  if (from === 0 && to === line.x.length - 1) return line;
-  const [first, last] = [Math.floor(from), Math.ceil(to)];
-  const cut = (column: number[]) => {
-    const part = column.slice(first, last + 1);
-    part[0] = valueAt(column, from);
-    part[part.length - 1] = valueAt(column, to);
-    return part;
-  };
-  return { x: cut(line.x), y: cut(line.y), value: line.value.slice(first, last + 1) };
 }
