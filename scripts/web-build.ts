@@ -3,6 +3,7 @@ import { copyFileSync, existsSync, mkdirSync, readFileSync, writeFileSync } from
 import { basename, join } from 'node:path';
 import { expo } from './expo';
 import { filesUnder } from './files-under';
+import { writeServiceWorker } from './service-worker';
 
 const INPUTS = [
   'app',
@@ -29,12 +30,18 @@ const LIBRARY_FILES = [
 /** Builds the browser app into `directory`, unless what is there came from the same sources. */
 export function buildWeb(directory: string, env: Record<string, string> = {}): void {
   const stamp = join(directory, '.fingerprint');
-  const current = fingerprint({ BASE_PATH: process.env.BASE_PATH ?? '', ...env });
+  // As `/heatmap`, however it was spelled; empty at a site's root.
+  const BASE_PATH = `/${env.BASE_PATH ?? process.env.BASE_PATH ?? ''}/`
+    .replace(/\/+/g, '/')
+    .slice(0, -1);
+  const settings = { ...env, BASE_PATH };
+  const current = fingerprint(settings);
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === current) return;
 
-  expo(['export', '--platform', 'web', '--output-dir', directory], env);
+  expo(['export', '--platform', 'web', '--output-dir', directory], settings);
   for (const file of LIBRARY_FILES) copyFileSync(file, join(directory, basename(file)));
-  writePagePerScreen(directory);
+  writePages(directory, BASE_PATH);
+  writeServiceWorker(directory);
   writeFileSync(stamp, current);
 }
 
@@ -47,12 +54,19 @@ function fingerprint(env: Record<string, string>): string {
 }
 
 // A static host has no rewrite rules, so each screen's address needs a file of its own.
-function writePagePerScreen(directory: string): void {
+function writePages(directory: string, basePath: string): void {
+  const page = readFileSync(join(directory, 'index.html'), 'utf8').replaceAll(
+    '%BASE_PATH%',
+    basePath,
+  );
   const screens = filesUnder('app')
     .map((file) => basename(file, '.tsx'))
-    .filter((name) => /^[a-z]/.test(name) && name !== 'index');
+    .filter((name) => /^[a-z]/.test(name));
   for (const screen of screens) {
-    mkdirSync(join(directory, screen), { recursive: true });
-    copyFileSync(join(directory, 'index.html'), join(directory, screen, 'index.html'));
+    const folder = join(directory, screen === 'index' ? '' : screen);
+    mkdirSync(folder, { recursive: true });
+    writeFileSync(join(folder, 'index.html'), page);
   }
+  // GitHub Pages would otherwise drop `_expo` and `node_modules`.
+  writeFileSync(join(directory, '.nojekyll'), '');
 }

@@ -4,6 +4,8 @@ export interface Notice {
   message: string;
   /** A problem stays until it is dismissed. */
   problem?: boolean;
+  /** Stays too, without being a problem. */
+  lasting?: boolean;
   action?: { label: string; run(): void };
 }
 

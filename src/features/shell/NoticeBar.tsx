@@ -14,7 +14,7 @@ export function NoticeBar() {
   const borderColor = useColors().muted;
 
   useEffect(() => {
-    if (!notice || notice.problem) return;
+    if (!notice || notice.problem || notice.lasting) return;
     const timer = setTimeout(() => showNotice(null), SHOWN_MS);
     return () => clearTimeout(timer);
   }, [notice]);
