@@ -2,6 +2,7 @@ import type { Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type View,
@@ -19,6 +20,7 @@ export function Tappable({ style, ...props }: TappableProps) {
   return (
     <Pressable
       role="button"
+      {...pressOnSpace(props)}
       {...props}
       style={({ pressed }) => [
         styles.target,
@@ -28,6 +30,18 @@ export function Tappable({ style, ...props }: TappableProps) {
       ]}
     />
   );
+}
+
+// In a browser, Pressable answers Space only in a button, and Enter in any role.
+function pressOnSpace({ role = 'button', disabled, onPress }: PressableProps): object {
+  if (role === 'button' || disabled) return {};
+  return {
+    onKeyDown(event: GestureResponderEvent & { key?: string }) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      onPress?.(event);
+    },
+  };
 }
 
 const styles = StyleSheet.create({
