@@ -1,17 +1,50 @@
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
+import { useEffect } from 'react';
 import { View } from 'react-native';
+import { offline } from '@/platform/offline';
+import { openLibrary, useLibrary } from '@/state/library';
+import { showNotice } from '@/state/notice';
+import { Button } from '@/ui/Button';
 import { FONT_FILES } from '@/ui/fonts';
 import { useColors } from '@/ui/theme';
+import { CrashScreen } from './CrashScreen';
 import { NoticeBar } from './NoticeBar';
+import { Problem } from './Problem';
 
 export function RootLayout() {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const status = useLibrary((library) => library.status);
+  const error = useLibrary((library) => library.error);
+
+  useEffect(() => {
+    void openLibrary();
+    offline.keepAvailable((run) =>
+      showNotice({
+        message: 'A new version is ready.',
+        lasting: true,
+        action: { label: 'Reload', run },
+      }),
+    );
+  }, []);
+
+  if (status === 'loading' || (!fontsLoaded && !fontError)) return null;
+  if (status === 'ready') return <Screens />;
+  return (
+    <Problem message="Your workouts could not be opened. Nothing has been changed." cause={error}>
+      <Button label="Try again" onPress={openLibrary} />
+    </Problem>
+  );
+}
+
+function Screens() {
   const backgroundColor = useColors().ground;
-  if (!fontsLoaded && !fontError) return null;
   return (
     <View style={{ flex: 1, backgroundColor }}>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}
+        unstable_screenErrorBoundary={CrashScreen}
+      />
       <NoticeBar />
     </View>
   );
