@@ -1,14 +1,75 @@
 import type { ExpoConfig } from 'expo/config';
+import identity from './identity.json';
+import { version } from './package.json';
+
+const INK = '#0e0c11';
+
+/** Why we and our libraries call the APIs for which Apple wants a reason, by Apple's codes. */
+const API_REASONS = {
+  DiskSpace: ['E174.1', '85F4.1'],
+  FileTimestamp: ['C617.1', '3B52.1'],
+  SystemBootTime: ['35F9.1'],
+  UserDefaults: ['CA92.1'],
+};
 
 const config: ExpoConfig = {
-  name: 'Route Heatmap',
+  name: identity.name,
   slug: 'workout-route-heatmap',
+  version,
   scheme: 'routeheatmap',
   platforms: ['ios', 'web'],
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'com.example.routeheatmap' },
+  icon: './assets/icon/icon.png',
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: identity.bundleIdentifier,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Without it, "Save Video" and "Save Image" in the share sheet end the app.
+      NSPhotoLibraryAddUsageDescription: 'Saves the video or poster that you made to Photos.',
+      // Never asked for. App Store Connect refuses an upload without it, as the map links Core Location.
+      NSLocationWhenInUseUsageDescription:
+        'This app draws routes that are already recorded, and does not use your location.',
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries(API_REASONS).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
+  },
   web: { output: 'single' },
-  plugins: ['expo-router'],
+  plugins: [
+    'expo-router',
+    '@maplibre/maplibre-react-native',
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        background: false,
+        NSHealthShareUsageDescription:
+          'Reads your workouts and their routes to draw your heatmap. They stay on this iPhone.',
+        // Never asked for, but App Store Connect refuses an upload without it.
+        NSHealthUpdateUsageDescription: 'This app never writes to Health.',
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Shows the photos that you choose in your video.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      { image: './assets/icon/splash.png', imageWidth: 200, backgroundColor: INK },
+    ],
+    ['./scripts/with-storekit-configuration.js', { productId: identity.productId }],
+  ],
   experiments: { baseUrl: process.env.BASE_PATH },
 };
 
