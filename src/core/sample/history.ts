@@ -1,42 +1,102 @@
-import { PointsBuilder } from '../route/points';
+import { allocatePoints } from '../route/points';
 import type { Recording } from '../workout/recording';
 import { SPORTS } from '../workout/sport';
+import { layCourse, type Course } from './course';
+import { record, totals } from './device';
+import type { Link } from './mesh';
+import { travel } from './motion';
+import { nameOf } from './names';
+import { buildNetwork, type Network } from './network';
+import { between, randomFor } from './random';
+import { REGIONS } from './regions';
+import { HABITS } from './repertoire';
+import { schedule, type Appointment } from './schedule';
+import { shapeOf, type Shape } from './way-shape';
 
 export interface HistoryOptions {
   seed: number;
   workouts: number;
-  /** Roughly how many points in all. */
+  /** About how many in all; by default one for every six seconds. */
   points?: number;
-  /** Epoch milliseconds; the last workout ends shortly before. */
+  /** Epoch milliseconds. The last workout is on the day before. */
   until: number;
+  /** How far the athlete's clock is ahead of UTC, so that a morning run is in the morning. */
+  utcOffsetMs?: number;
 }
 
 export interface History extends Iterable<Recording> {
   length: number;
   /** In start order. Gives the same recording whatever was asked for before. */
   at(index: number): Recording;
+  /** `at`, pausing often, for a caller that shares its thread with the screen. */
+  inSteps(index: number): Generator<void, Recording>;
 }
 
-export function generateHistory({ seed, workouts, points, until }: HistoryOptions): History {
-  const perWorkout = Math.ceil((points ?? workouts * 600) / workouts);
-  const at = (index: number): Recording => {
-    const sport = SPORTS[index % SPORTS.length];
-    const start = until - (workouts - index) * 86_400_000;
-    const radius = (sport === 'cycling' ? 0.04 : 0.008) * (1 + ((index + seed) % 5) / 10);
-    const route = new PointsBuilder();
-    for (let i = 0; i < perWorkout; i++) {
-      const turn = (i / perWorkout) * 2 * Math.PI;
-      const [lat, lon] = [47.8 + radius * Math.sin(turn), 8 + radius * (1 - Math.cos(turn))];
-      route.add(start + (i / perWorkout) * 3_600_000, lat, lon, 400 + 2000 * (lon - 8));
+const USUAL_INTERVAL_S = 6;
+
+/** An invented athlete's workouts, each made when it is asked for. */
+export function generateHistory(options: HistoryOptions): History {
+  const { seed, workouts, points } = options;
+  const appointments = schedule({ ...options, utcOffsetMs: options.utcOffsetMs ?? 0 });
+  const outdoorS = appointments.reduce((sum, one) => sum + (one.indoor ? 0 : one.expectedS), 0);
+  const networks = new Map<number, Network>();
+  const courses = new Map<string, Course>();
+  const shapes = new Map<Link, Shape>();
+
+  function* groundOf(appointment: Appointment) {
+    const { region, sport, rank } = appointment;
+    const network =
+      networks.get(region) ?? (yield* buildNetwork(REGIONS[region], randomFor(seed, region, -1)));
+    networks.set(region, network);
+    const keys = [seed, region, SPORTS.indexOf(sport), rank];
+    const course = courses.get(keys.join()) ?? layCourse(network, appointment, randomFor(...keys));
+    courses.set(keys.join(), course);
+    for (const link of course.links) {
+      if (shapes.has(link)) continue;
+      shapes.set(link, shapeOf(link, network.terrain));
+      if (shapes.size % 20 === 0) yield;
     }
-    const device = { distanceM: null, durationS: 3600, energyKcal: 500, elevGainM: null };
-    const end = start + 3_600_000;
-    const facts = { origin: 'sample', source: 'Sample', name: null, sport, start, end } as const;
-    return { ...facts, device, points: route.build() };
-  };
+    return course;
+  }
+
+  function* inSteps(index: number): Generator<void, Recording> {
+    const appointment = appointments[index];
+    const { sport, start, form, indoor, region, expectedS, freeS } = appointment;
+    const random = randomFor(seed, index);
+    const facts = { origin: 'sample', source: 'Sample', sport, start } as const;
+    if (indoor) {
+      const durationS = Math.min(between(random, 1800, 3900), freeS);
+      const device = totals(sport, durationS, durationS * form * HABITS[sport].usualMps, 0);
+      const [name, end] = [nameOf(appointment, 0, random), start + device.durationS * 1000];
+      return { ...facts, name, end, indoor, device, points: allocatePoints(0) };
+    }
+
+    const course = yield* groundOf(appointment);
+    const links = random() < 0.2 ? [...course.links].reverse() : course.links;
+    const built = (link: Link) => shapes.get(link) as Shape;
+    const motion = travel({ ...course, links }, built, { sport, form, random });
+    const share =
+      points === undefined
+        ? motion.seconds[motion.seconds.length - 1] / USUAL_INTERVAL_S
+        : (points * expectedS) / outdoorS;
+    const count = Math.max(2, Math.round(share));
+    const recorded = record(motion, appointment, { region: REGIONS[region], count, random });
+    const name = nameOf(appointment, recorded.device.distanceM ?? 0, random);
+    return { ...facts, ...recorded, name, end: recorded.points.time[recorded.points.length - 1] };
+  }
+
+  function at(index: number): Recording {
+    const steps = inSteps(index);
+    for (;;) {
+      const step = steps.next();
+      if (step.done) return step.value;
+    }
+  }
+
   return {
     length: workouts,
     at,
+    inSteps,
     *[Symbol.iterator]() {
       for (let index = 0; index < workouts; index++) yield at(index);
     },
