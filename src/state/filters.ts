@@ -18,7 +18,7 @@ import { setPreferences, usePreferences } from './preferences';
 
 type Filters = PeriodChoice & Pick<Preferences, 'activities'>;
 
-interface Filtered extends ResolvedPeriod {
+export interface Filtered extends ResolvedPeriod {
   /** The chosen activities over the whole history. */
   allTime: Workout[];
   workouts: Workout[];

@@ -33,6 +33,9 @@ test.each([
   [km.gradient(33), '30%+'],
   [km.energy(1980.4), '1,980 kcal'],
   [km.energy(null), '–'],
+  [km.size(52_400), '52 kB'],
+  [km.size(999_900), '1.0 MB'],
+  [km.size(1_234_000_000), '1.23 GB'],
 ])('%o reads %s', (quantity, text) => {
   expect(quantityText(quantity)).toBe(text);
 });

@@ -96,6 +96,12 @@ export function createFormat(units: Units, locale: string) {
     }),
     energy: (kcal: number | null): Quantity =>
       kcal === null ? UNKNOWN : { value: whole.format(kcal), unit: 'kcal' },
+    size(bytes: number | null): Quantity {
+      if (bytes === null) return UNKNOWN;
+      if (bytes < 999_500) return { value: whole.format(bytes / 1e3), unit: 'kB' };
+      if (bytes < 999_950_000) return { value: tenths.format(bytes / 1e6), unit: 'MB' };
+      return { value: hundredths.format(bytes / 1e9), unit: 'GB' };
+    },
     date: dates({ day: 'numeric', month: 'short', year: 'numeric' }),
     day: dates({ weekday: 'short', day: 'numeric', month: 'short' }),
     month: dates({ month: 'long', year: 'numeric' }),

@@ -1,5 +1,72 @@
-import { Page } from '@/ui/Page';
+import { memo, useDeferredValue, useMemo } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { activeYears } from '@/core/statistics/active-days';
+import { FilteredPage } from '@/features/filters/FilteredPage';
+import { NoWorkouts } from '@/features/filters/NoWorkouts';
+import { useWhileFocused } from '@/features/filters/useWhileFocused';
+import { useFiltered, type Filtered } from '@/state/filters';
+import { READING_WIDTH, SPACE } from '@/ui/theme';
+import { EddingtonSection } from './EddingtonSection';
+import { EffortsSection } from './EffortsSection';
+import { FunRecordsSection } from './FunRecordsSection';
+import { MonthlySection } from './MonthlySection';
+import { RecordsSection } from './RecordsSection';
+import { TotalsBlock } from './TotalsBlock';
+import { YearSection } from './YearSection';
 
 export function StatsScreen() {
-  return <Page title="Stats">{null}</Page>;
+  const filtered = useWhileFocused(useFiltered());
+  // The first screenful is shown before the charts below it are worked out.
+  const later = useDeferredValue<Filtered | null>(filtered, null);
+  return (
+    <FilteredPage title="Stats">
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        {filtered.workouts.length === 0 ? (
+          <NoWorkouts />
+        ) : (
+          <>
+            <Headlines {...filtered} />
+            {later && later.workouts.length > 0 && <Details {...later} />}
+          </>
+        )}
+      </ScrollView>
+    </FilteredPage>
+  );
 }
+
+const Headlines = memo(function Headlines({ workouts }: Filtered) {
+  return (
+    <>
+      <TotalsBlock workouts={workouts} />
+      <RecordsSection workouts={workouts} />
+      <FunRecordsSection workouts={workouts} />
+    </>
+  );
+});
+
+const Details = memo(function Details({ workouts, allTime, range }: Filtered) {
+  const years = useMemo(() => activeYears(workouts), [workouts]);
+  return (
+    <>
+      <MonthlySection workouts={workouts} allTime={allTime} range={range} />
+      <EffortsSection workouts={workouts} />
+      {years.length > 0 && (
+        <>
+          <YearSection years={years} range={range} />
+          <EddingtonSection years={years} />
+        </>
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: {
+    width: '100%',
+    maxWidth: READING_WIDTH,
+    alignSelf: 'center',
+    gap: SPACE.xl,
+    paddingHorizontal: SPACE.l,
+    paddingBottom: SPACE.xxl,
+  },
+});

@@ -1,5 +1,82 @@
-import { Page } from '@/ui/Page';
+import Heart from 'lucide-react-native/icons/heart';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Share from 'lucide-react-native/icons/share';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { listWorkouts, type Sort } from '@/core/library/workout-list';
+import { FilteredPage } from '@/features/filters/FilteredPage';
+import { NoWorkouts } from '@/features/filters/NoWorkouts';
+import { useWhileFocused } from '@/features/filters/useWhileFocused';
+import { exportCsv } from '@/state/export';
+import { useFiltered } from '@/state/filters';
+import { setPreferences, usePreferences } from '@/state/preferences';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { ListControls } from './ListControls';
+import { WorkoutList } from './WorkoutList';
 
 export function WorkoutsScreen() {
-  return <Page title="Workouts">{null}</Page>;
+  const { workouts: filtered, range } = useWhileFocused(useFiltered());
+  const activities = usePreferences((preferences) => preferences.activities);
+  const favoritesOnly = usePreferences((preferences) => preferences.favoritesOnly);
+  const [typed, setTyped] = useState('');
+  const [sort, setSort] = useState<Sort>('date');
+  // Typing stays ahead of the search in a long history.
+  const query = useDeferredValue(typed);
+  const { workouts, rows } = useMemo(
+    () => listWorkouts(filtered, { favoritesOnly, query, sort }),
+    [filtered, favoritesOnly, query, sort],
+  );
+
+  const showAll = () => setPreferences({ favoritesOnly: false });
+  const empty =
+    filtered.length === 0 ? (
+      <NoWorkouts />
+    ) : query.trim() ? (
+      <EmptyState
+        icon={SearchX}
+        message={`No ${favoritesOnly ? 'favorite' : 'workout'} here has that name.`}
+      >
+        <Button kind="secondary" label="Clear search" onPress={() => setTyped('')} />
+      </EmptyState>
+    ) : (
+      <EmptyState icon={Heart} message="No favorites here. Tap a workout's heart to make it one.">
+        <Button kind="secondary" label="Show all workouts" onPress={showAll} />
+      </EmptyState>
+    );
+
+  return (
+    <FilteredPage
+      title="Workouts"
+      actions={
+        workouts.length > 0 && (
+          <Button
+            kind="quiet"
+            icon={Share}
+            label="CSV"
+            aria-label="Export the list as CSV"
+            onPress={() => exportCsv(workouts)}
+          />
+        )
+      }
+    >
+      <WorkoutList
+        rows={rows}
+        sort={sort}
+        selection={[range.from, range.to, activities].join()}
+        empty={empty}
+        header={
+          filtered.length === 0 ? null : (
+            <ListControls
+              count={workouts.length}
+              favoritesOnly={favoritesOnly}
+              query={typed}
+              sort={sort}
+              onQuery={setTyped}
+              onSort={setSort}
+            />
+          )
+        }
+      />
+    </FilteredPage>
+  );
 }

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { quantityText } from '@/core/library/format';
+import type { ActiveDay } from '@/core/statistics/active-days';
+import { MonthCalendar } from '@/features/filters/MonthCalendar';
+import { WorkoutRow } from '@/features/workouts/WorkoutRow';
+import { useFormat } from '@/state/preferences';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+
+/** `days` are one month's active days, at least one. */
+export function ActiveDaysSheet({ days, onClose }: { days: ActiveDay[]; onClose(): void }) {
+  const format = useFormat();
+  const [picked, setPicked] = useState<number>();
+  const dayAt = (time?: number) => days.find((day) => day.from === time);
+  const chosen = dayAt(picked) ?? days[0];
+  return (
+    <Sheet title={format.month(chosen.from)} onClose={onClose}>
+      <MonthCalendar
+        month={chosen.from}
+        stateOf={(day) => {
+          const marked = dayAt(day) !== undefined;
+          return { chosen: day === chosen.from, marked, disabled: !marked };
+        }}
+        onPress={setPicked}
+      />
+      <View>
+        <Text variant="label" tone="muted" aria-live="polite">
+          {`${format.day(chosen.from)} · ${quantityText(format.distance(chosen.distanceM))}`}
+        </Text>
+        {chosen.workouts.map((workout) => (
+          <WorkoutRow key={workout.id} workout={workout} onOpen={onClose} />
+        ))}
+      </View>
+    </Sheet>
+  );
+}

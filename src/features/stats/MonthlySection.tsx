@@ -1,0 +1,88 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPORT_NAMES, type Format } from '@/core/library/format';
+import type { TimeRange } from '@/core/library/periods';
+import {
+  monthlyDistance,
+  monthlyPace,
+  monthsToChart,
+  pacedSports,
+} from '@/core/statistics/monthly';
+import type { Sport } from '@/core/workout/sport';
+import type { Workout } from '@/core/workout/workout';
+import { useFormat } from '@/state/preferences';
+import { Section } from '@/ui/Section';
+import { Segmented } from '@/ui/Segmented';
+import { SPACE } from '@/ui/theme';
+import { MonthlyChart, type Measure } from './MonthlyChart';
+
+interface Props {
+  workouts: Workout[];
+  allTime: Workout[];
+  range: TimeRange;
+}
+
+export function MonthlySection({ workouts, allTime, range }: Props) {
+  const format = useFormat();
+  const months = useMemo(() => monthsToChart(allTime, range), [allTime, range]);
+  const sports = useMemo(() => pacedSports(workouts), [workouts]);
+  const [picked, setPicked] = useState<Sport>();
+  const sport = sports.find((each) => each === picked) ?? sports.at(0);
+  const distance = useMemo(() => distanceMeasure(allTime, format), [allTime, format]);
+  const pace = useMemo(
+    () => sport && paceMeasure(allTime, sport, format),
+    [allTime, sport, format],
+  );
+
+  return (
+    <Section title="Monthly averages">
+      <View style={styles.charts}>
+        <MonthlyChart months={months} measure={distance} />
+        {pace && <MonthlyChart months={months} measure={pace} />}
+      </View>
+      {sports.length > 1 && (
+        <Segmented
+          label="Sport of the pace chart"
+          options={sports.map((value) => ({ value, label: SPORT_NAMES[value] }))}
+          value={sport}
+          onChange={setPicked}
+        />
+      )}
+    </Section>
+  );
+}
+
+function distanceMeasure(workouts: Workout[], format: Format): Measure {
+  return {
+    name: 'Distance',
+    averages: monthlyDistance(workouts),
+    shape: 'bar',
+    inverse: false,
+    plot: (metres) => metres / format.metresPerUnit,
+    write: format.distance,
+    writeTick: format.number,
+  };
+}
+
+function paceMeasure(workouts: Workout[], sport: Sport, format: Format): Measure {
+  const common = {
+    averages: monthlyPace(workouts, sport),
+    shape: 'line' as const,
+    write: (secondsPerMetre: number) => format.pace(1 / secondsPerMetre, sport),
+  };
+  const secondsPerUnit = (secondsPerMetre: number) => secondsPerMetre * format.metresPerUnit;
+  if (sport === 'cycling') {
+    const plot = (pace: number) => 3600 / secondsPerUnit(pace);
+    return { ...common, name: 'Ride speed', inverse: false, plot, writeTick: format.number };
+  }
+  return {
+    ...common,
+    name: `${SPORT_NAMES[sport]} pace`,
+    inverse: true,
+    // In minutes, so that the axis chooses round paces.
+    plot: (pace) => secondsPerUnit(pace) / 60,
+    writeTick: (minutes) => format.duration(minutes * 60).value,
+  };
+}
+
+const styles = StyleSheet.create({ charts: { gap: SPACE.l } });

@@ -1,0 +1,63 @@
+import { quantityText, SPORT_NAMES, UNKNOWN, type Quantity } from '@/core/library/format';
+import { workoutTitle } from '@/core/library/workout-title';
+import { recordsOf, type Best } from '@/core/statistics/records';
+import type { Workout } from '@/core/workout/workout';
+import { openWorkout } from '@/features/workouts/open-workout';
+import { useFormat } from '@/state/preferences';
+import { Section } from '@/ui/Section';
+import { ResultRow } from './ResultRow';
+
+export function RecordsSection({ workouts }: { workouts: Workout[] }) {
+  const format = useFormat();
+  const records = recordsOf(workouts);
+  return (
+    <Section title="Records">
+      <RecordRow label="Longest distance" best={records.distanceM} write={format.distance} />
+      <RecordRow label="Most calories" best={records.energyKcal} write={format.energy} />
+      <RecordRow label="Longest duration" best={records.durationS} write={format.duration} />
+      {records.paces.length === 0 && (
+        <RecordRow label="Best average pace" best={null} write={() => UNKNOWN} />
+      )}
+      {records.paces.map((best) => (
+        <RecordRow
+          key={best.workout.type}
+          label="Best average pace"
+          best={best}
+          write={(mps) => format.pace(mps, best.workout.type)}
+          describe={({ type, distanceM }) =>
+            `${SPORT_NAMES[type]}, ${quantityText(format.distance(distanceM))}`
+          }
+        />
+      ))}
+      <RecordRow
+        label="Total elevation gain"
+        best={records.totalGainM}
+        write={format.height}
+        describe={({ elevGainM }) => `Most: ${quantityText(format.height(elevGainM))}`}
+      />
+    </Section>
+  );
+}
+
+interface RecordProps {
+  label: string;
+  best: Best | null;
+  write(value: number): Quantity;
+  /** Says which workout holds the record. */
+  describe?(workout: Workout): string;
+}
+
+function RecordRow({ label, best, write, describe = workoutTitle }: RecordProps) {
+  const format = useFormat();
+  if (!best)
+    return <ResultRow label={label} detail="None recorded" quantity={UNKNOWN} tone="muted" />;
+  const { workout, value } = best;
+  return (
+    <ResultRow
+      label={label}
+      detail={`${describe(workout)} · ${format.date(workout.start)}`}
+      quantity={write(value)}
+      onPress={() => openWorkout(workout)}
+    />
+  );
+}

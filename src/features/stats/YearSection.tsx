@@ -1,0 +1,77 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { quantityText } from '@/core/library/format';
+import type { TimeRange } from '@/core/library/periods';
+import { cumulativeDistance, type ActiveYear } from '@/core/statistics/active-days';
+import { useFormat } from '@/state/preferences';
+import { Chart } from '@/ui/chart/Chart';
+import { Figure } from '@/ui/Figure';
+import { IconButton } from '@/ui/IconButton';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { SPACE, useColors } from '@/ui/theme';
+import { cumulativeOption } from './chart-options';
+import { YearCalendar } from './YearCalendar';
+
+const CHART_HEIGHT = 190;
+
+/** `years` holds at least one. The chosen year is the chart's bright line and the calendar. */
+export function YearSection({ years, range }: { years: ActiveYear[]; range: TimeRange }) {
+  const colors = useColors();
+  const format = useFormat();
+  const [picked, setPicked] = useState<number>();
+  const year = years.find(({ from }) => from === picked) ?? years[years.length - 1];
+  const step = (by: number) => {
+    const target: ActiveYear | undefined = years[years.indexOf(year) + by];
+    return { disabled: !target, onPress: () => setPicked(target?.from) };
+  };
+
+  const until = Math.min(Date.now(), range.to - 1);
+  const lines = years.map((each) => ({
+    chosen: each === year,
+    points: cumulativeDistance(each, until),
+  }));
+  const inWords = years.map(
+    ({ from, distanceM }) => `${format.year(from)}: ${quantityText(format.distance(distanceM))}`,
+  );
+
+  return (
+    <Section title="Year at a glance">
+      <View style={styles.body}>
+        <View style={styles.heading}>
+          <View style={styles.figures}>
+            <Figure label="Distance" tone="accent" quantity={format.distance(year.distanceM)} />
+            <Figure
+              label="Active days"
+              quantity={{ value: format.count(year.days.length), unit: '' }}
+            />
+          </View>
+          <View style={styles.stepper}>
+            {years.length > 1 && (
+              <IconButton icon={ChevronLeft} label="Earlier year" {...step(-1)} />
+            )}
+            <Text variant="figureSmall" aria-live="polite">
+              {format.year(year.from)}
+            </Text>
+            {years.length > 1 && <IconButton icon={ChevronRight} label="Later year" {...step(1)} />}
+          </View>
+        </View>
+        <Chart
+          height={CHART_HEIGHT}
+          label={`Cumulative distance by year. ${inWords.join('; ')}`}
+          option={cumulativeOption(lines, { colors, format })}
+        />
+        <YearCalendar year={year} />
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: SPACE.m },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: SPACE.l },
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,137 @@
+import type { Format } from '@/core/library/format';
+import { MONTH_PLACES, YEAR_PLACES } from '@/core/statistics/active-days';
+import type { ChartMonth } from '@/core/statistics/monthly';
+import type { ChartOption } from '@/ui/chart/option';
+import { TYPE, type Colors } from '@/ui/theme';
+
+const MOST_LABELS = 6;
+const MOST_MONTHS_NAMED = 24;
+
+interface Look {
+  colors: Colors;
+  format: Format;
+}
+
+const labelStyle = ({ muted }: Colors) => ({
+  color: muted,
+  fontSize: TYPE.tiny.fontSize,
+});
+
+function frame(
+  colors: Colors,
+  formatter: (value: number) => string,
+  axis?: { inverse: boolean; scale: boolean },
+): ChartOption {
+  return {
+    grid: { top: 10, right: 4, bottom: 22, left: 40 },
+    yAxis: {
+      type: 'value',
+      splitNumber: 3,
+      splitLine: { lineStyle: { color: colors.rule, width: 0.5 } },
+      axisLabel: { ...labelStyle(colors), formatter },
+      ...axis,
+    },
+  };
+}
+
+function monthAxis(months: ChartMonth[], { colors, format }: Look) {
+  const byYear = months.length > MOST_MONTHS_NAMED;
+  const every = byYear
+    ? 12 * Math.ceil(months.length / 12 / MOST_LABELS)
+    : Math.ceil(months.length / MOST_LABELS);
+  const lastLabelled =
+    months.length - 1 - (byYear ? new Date(months[months.length - 1].from).getMonth() : 0);
+  return {
+    type: 'category' as const,
+    data: months.map((_, i) => i),
+    axisTick: { show: false },
+    axisLine: { onZero: false, lineStyle: { color: colors.rule } },
+    axisLabel: {
+      ...labelStyle(colors),
+      interval: (i: number) => (lastLabelled - i) % every === 0,
+      formatter: (i: string) => (byYear ? format.year : format.monthName)(months[+i].from),
+    },
+  };
+}
+
+export interface MonthlySeries {
+  /** Bars for an amount; points for a pace, whose axis does not start at zero. */
+  shape: 'bar' | 'line';
+  /** Puts low values at the top, so that faster is always higher. */
+  inverse: boolean;
+  values: (number | null)[];
+  allTime: number;
+  writeTick(value: number): string;
+}
+
+export function monthlyOption(
+  months: ChartMonth[],
+  series: MonthlySeries,
+  look: Look,
+): ChartOption {
+  const { shape, inverse, values, allTime, writeTick } = series;
+  const { colors } = look;
+  const data = values.map((value, i) => ({
+    value: value ?? '-',
+    itemStyle: { color: months[i].inPeriod ? colors.accent : colors.muted },
+  }));
+  return {
+    ...frame(colors, writeTick, { inverse, scale: shape === 'line' }),
+    xAxis: monthAxis(months, look),
+    series: [
+      shape === 'bar'
+        ? { type: 'bar', data, barCategoryGap: '25%' }
+        : {
+            type: 'line',
+            data,
+            symbol: 'circle',
+            symbolSize: months.length > MOST_MONTHS_NAMED ? 3.5 : 7,
+            showAllSymbol: true,
+            lineStyle: { color: colors.muted, width: 1, opacity: 0.6 },
+          },
+      {
+        type: 'line',
+        data: months.map(() => allTime),
+        showSymbol: false,
+        lineStyle: { color: colors.text, width: 1.5, type: [5, 3] },
+      },
+    ],
+  };
+}
+
+export interface YearLine {
+  chosen: boolean;
+  /** Place in the year, and metres. */
+  points: [number, number][];
+}
+
+export function cumulativeOption(lines: YearLine[], { colors, format }: Look): ChartOption {
+  const quarters = MONTH_PLACES.filter((_, month) => month % 3 === 0);
+  return {
+    ...frame(colors, format.number),
+    xAxis: {
+      type: 'value',
+      min: 0,
+      max: YEAR_PLACES,
+      axisTick: { show: false },
+      splitLine: { show: false },
+      axisLine: { lineStyle: { color: colors.rule } },
+      axisLabel: {
+        ...labelStyle(colors),
+        align: 'left',
+        customValues: quarters,
+        formatter: (place) => format.monthName(+new Date(2000, 0, place + 1)),
+      },
+    },
+    series: lines.map(({ chosen, points }) => ({
+      type: 'line',
+      step: 'end',
+      showSymbol: false,
+      z: chosen ? 3 : 2,
+      data: points.map(([place, metres]) => [place, metres / format.metresPerUnit]),
+      lineStyle: chosen
+        ? { color: colors.accent, width: 2.5 }
+        : { color: colors.muted, width: 1, opacity: 0.55 },
+    })),
+  };
+}

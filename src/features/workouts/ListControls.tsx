@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import type { Sort } from '@/core/library/workout-list';
+import { setPreferences, useFormat } from '@/state/preferences';
+import { SwitchRow } from '@/ui/SwitchRow';
+import { SPACE } from '@/ui/theme';
+import { SearchField } from './SearchField';
+import { SortPicker } from './SortPicker';
+
+interface Props {
+  count: number;
+  favoritesOnly: boolean;
+  query: string;
+  sort: Sort;
+  onQuery(query: string): void;
+  onSort(sort: Sort): void;
+}
+
+/** What narrows and orders the list alone, not the Map or Stats. */
+export function ListControls({ count, favoritesOnly, query, sort, onQuery, onSort }: Props) {
+  const format = useFormat();
+  return (
+    <View style={styles.controls}>
+      <View style={styles.finding}>
+        <SearchField value={query} onChange={onQuery} />
+        <SortPicker value={sort} onChange={onSort} />
+      </View>
+      <SwitchRow
+        label="Favorites only"
+        detail={`${format.count(count)} ${count === 1 ? 'workout' : 'workouts'} listed`}
+        value={favoritesOnly}
+        onChange={(value) => setPreferences({ favoritesOnly: value })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingTop: SPACE.s, paddingHorizontal: SPACE.l },
+  finding: { flexDirection: 'row', marginRight: -SPACE.m },
+});

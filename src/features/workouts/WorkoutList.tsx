@@ -1,0 +1,54 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Group } from '@/core/library/groups';
+import type { Sort } from '@/core/library/workout-list';
+import type { Workout } from '@/core/workout/workout';
+import { SPACE } from '@/ui/theme';
+import { MonthHeader } from './MonthHeader';
+import { WorkoutRow } from './WorkoutRow';
+
+type Item = Workout | Group;
+
+const isMonth = (item: Item) => 'workouts' in item;
+const keyOf = (item: Item) => (isMonth(item) ? `month ${item.from}` : item.id);
+const typeOf = (item: Item) => (isMonth(item) ? 'month' : 'workout');
+
+interface Props {
+  rows: Item[];
+  sort: Sort;
+  /** The list returns to its top when this changes. A new heart or import leaves it in place. */
+  selection: string;
+  header: ReactElement | null;
+  empty: ReactElement;
+}
+
+export function WorkoutList({ rows, sort, selection, header, empty }: Props) {
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [selection]);
+  const lead = sort === 'date' ? 'distance' : sort;
+
+  return (
+    <FlashList
+      ref={list}
+      data={rows}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={({ item }) =>
+        isMonth(item) ? (
+          <MonthHeader month={item} />
+        ) : (
+          <View style={styles.row}>
+            <WorkoutRow workout={item} lead={lead} />
+          </View>
+        )
+      }
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingLeft: SPACE.l, paddingRight: SPACE.xs } });
