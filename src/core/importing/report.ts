@@ -22,3 +22,9 @@ export interface ImportReport {
   /** Why the import stopped early, such as a full disk. */
   failure: string | null;
 }
+
+/** What every kind of import is given. */
+export interface ImportContext {
+  signal: AbortSignal;
+  onProgress(progress: ImportProgress): void;
+}

@@ -1,0 +1,82 @@
+import { closeSync, openSync, readSync, statSync } from 'node:fs';
+import { importFiles } from '../src/core/importing/import-files';
+import type { SourceFile } from '../src/core/importing/source-file';
+import { createMemoryStore } from '../src/core/library/memory-store';
+import { resolveWorkouts } from '../src/core/library/resolve-workouts';
+import type { Summary } from '../src/core/workout/summary';
+import type { Workout } from '../src/core/workout/workout';
+import { runNatively, UNPAUSED } from '../src/platform/importer/run-natively';
+
+export function fileOnDisk(path: string): SourceFile {
+  return {
+    path,
+    size: statSync(path).size,
+    async read(offset, length) {
+      const descriptor = openSync(path, 'r');
+      try {
+        const bytes = new Uint8Array(length);
+        return bytes.subarray(0, readSync(descriptor, bytes, 0, length, offset));
+      } finally {
+        closeSync(descriptor);
+      }
+    },
+  };
+}
+
+/** Imports into an empty library in memory, and describes the result. */
+export async function inspectFiles(files: SourceFile[]) {
+  const store = createMemoryStore();
+  const read: Summary[] = [];
+  const report = await importFiles(files, {
+    library: { summaries: () => new Map(), commit: store.commit, readValue: store.readValue },
+    // With a second job in hand, one is inflated while the other is parsed.
+    startRunner: () => ({ capacity: 3, machine: UNPAUSED, run: runNatively }),
+    signal: new AbortController().signal,
+    onProgress() {},
+    onRead: (summary) => read.push(summary),
+  });
+  const { summaries, edits } = await store.readLibrary();
+  const workouts = resolveWorkouts(summaries, edits);
+  return {
+    workouts: workouts.map(describe),
+    skipped: [...report.skipped, ...droppedTwins(read, workouts)],
+    partial: report.partial,
+    failure: report.failure,
+  };
+}
+
+function droppedTwins(read: Summary[], workouts: Workout[]) {
+  const byRecording = new Map(
+    workouts.flatMap((kept) => kept.recordingIds.map((id) => [id, kept])),
+  );
+  const shown = new Set<string>();
+  return read.flatMap(({ id, recorded }) => {
+    const kept = byRecording.get(id);
+    if (!kept || (kept.id === id && !shown.has(id) && shown.add(id))) return [];
+    const reason = `Duplicate: the same workout as ${kept.recorded.source}, which was kept.`;
+    return [{ source: recorded.source, reason }];
+  });
+}
+
+function describe(workout: Workout) {
+  const { route, recorded } = workout;
+  return {
+    source: recorded.source,
+    name: workout.name,
+    type: workout.type,
+    typeGuessed: workout.typeGuessed,
+    start: new Date(workout.start).toISOString(),
+    durationS: workout.durationS,
+    distanceM: workout.distanceM,
+    energyKcal: workout.energyKcal,
+    elevGainM: workout.elevGainM,
+    hasRoute: route !== null,
+    points: route?.points ?? 0,
+    segments: route?.segments ?? 0,
+    steepestClimb: route?.steepestClimb ?? null,
+    fastestDescent: route?.fastestDescent ?? null,
+    bestEfforts: route?.bestEfforts ?? [],
+    indoor: recorded.indoor ?? false,
+    partial: recorded.partial ?? false,
+  };
+}

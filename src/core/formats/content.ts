@@ -1,0 +1,48 @@
+/** A file's bytes after any decompression, to be read once. */
+export interface Content {
+  /** The first bytes, enough to recognise the format. They are in `chunks` too. */
+  head: Uint8Array;
+  /** Refuses the file as soon as it passes `limit` bytes. */
+  chunks(limit: number): AsyncIterable<Uint8Array>;
+  /** Decompression failed part-way. Known once `chunks` has ended. */
+  damaged: boolean;
+}
+
+/** Awaited between pieces of work. It lets the screen draw, and throws once the import is cancelled. */
+export type Pause = () => Promise<void>;
+
+export function joinBytes(parts: Uint8Array[]): Uint8Array {
+  if (parts.length === 1) return parts[0];
+  const joined = new Uint8Array(parts.reduce((sum, part) => sum + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    joined.set(part, offset);
+    offset += part.length;
+  }
+  return joined;
+}
+
+export async function allBytes(content: Content, limit: number): Promise<Uint8Array> {
+  const parts = [];
+  for await (const chunk of content.chunks(limit)) parts.push(chunk);
+  return joinBytes(parts);
+}
+
+export function viewOf(bytes: Uint8Array): DataView {
+  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+}
+
+export function hasText(bytes: Uint8Array, offset: number, ascii: string): boolean {
+  for (let i = 0; i < ascii.length; i++) {
+    if (bytes[offset + i] !== ascii.charCodeAt(i)) return false;
+  }
+  return true;
+}
+
+/** Searches by the second character, since the first is so often `<`. */
+export function findText(bytes: Uint8Array, ascii: string, from = 0): number {
+  const second = ascii.charCodeAt(1);
+  let at = bytes.indexOf(second, from + 1);
+  while (at >= 0 && !hasText(bytes, at - 1, ascii)) at = bytes.indexOf(second, at + 1);
+  return at < 0 ? -1 : at - 1;
+}

@@ -1,0 +1,31 @@
+import type { DeviceTotals, Recording } from '../workout/recording';
+import { LIMITS } from './limits';
+import type { Refusal } from './refusal';
+
+/** What a source calls an activity. With neither a sport nor another sport, it names none. */
+export interface SportLabel extends Pick<Recording, 'sport' | 'indoor'> {
+  otherSport?: string;
+}
+
+/** An activity as one file tells it. An export's index may still correct its name and sport. */
+export interface Draft extends Omit<Recording, 'origin' | 'source'>, SportLabel {}
+
+/** One item per activity in a file. */
+export type Reading = (Draft | Refusal)[];
+
+export const NO_TOTALS: DeviceTotals = {
+  distanceM: null,
+  durationS: null,
+  energyKcal: null,
+  elevGainM: null,
+};
+
+export function known(value: number): number | null {
+  return Number.isFinite(value) ? value : null;
+}
+
+/** One line of plain text, or null where nothing is left. */
+export function cleanName(text: string | undefined): string | null {
+  const words = (text ?? '').slice(0, LIMITS.nameLength * 4).match(/[^\s\p{Cc}]+/gu);
+  return words && [...words.join(' ')].slice(0, LIMITS.nameLength).join('');
+}

@@ -1,0 +1,101 @@
+import type { Sport } from '../../workout/sport';
+import type { SportLabel } from '../draft';
+
+// The few numbers of the FIT profile that we read.
+
+export const MESSAGE = { fileId: 0, sport: 12, session: 18, lap: 19, record: 20, event: 21 };
+export const FILE_ID = { type: 0, manufacturer: 1 };
+export const FILE_TYPE = { activity: 4, course: 6, activitySummary: 20, segment: 34 };
+export const SPORT = { sport: 0, subSport: 1 };
+export const LAP = { sport: 25, subSport: 39 };
+export const EVENT = { event: 0, type: 1 };
+export const TIMER_EVENT = 0;
+export const TIMER_STOPS = [1, 4, 8, 9];
+export const MULTISPORT = 18;
+
+export const SESSION = {
+  start: 2,
+  sport: 5,
+  subSport: 6,
+  elapsedMs: 7,
+  timerMs: 8,
+  distanceCm: 9,
+  kcal: 11,
+  ascentM: 22,
+};
+
+export const RECORD = {
+  lat: 0,
+  lon: 1,
+  altitude: 2,
+  distanceCm: 5,
+  speedMmps: 6,
+  accuracyM: 31,
+  enhancedSpeedMmps: 73,
+  enhancedAltitude: 78,
+};
+
+export const EPOCH_MS = Date.UTC(1989, 11, 31);
+export const DEGREES_PER_SEMICIRCLE = 180 / 2 ** 31;
+
+/** Zwift, TrainerRoad, The Sufferfest, Rouvy, Onelap, icTrainer, MyWhoosh, Bkool and Tacx. */
+export const TRAINER_APPS = [260, 281, 282, 284, 307, 328, 331, 67, 89];
+
+const SPORTS: Partial<Record<number, Sport>> = {
+  1: 'running',
+  2: 'cycling',
+  11: 'walking',
+  16: 'hiking', // mountaineering
+  17: 'hiking',
+  21: 'cycling', // e-bike
+  35: 'hiking', // snowshoeing
+  65: 'walking', // wheelchair
+  66: 'running', // wheelchair
+};
+
+/** These name the sport even under "generic" or "fitness equipment". */
+const INDOOR_SUB_SPORTS: Partial<Record<number, Sport>> = {
+  1: 'running',
+  5: 'cycling',
+  6: 'cycling',
+  27: 'walking',
+  45: 'running',
+  86: 'walking',
+  87: 'running',
+  88: 'cycling',
+};
+const VIRTUAL = 58;
+const UNNAMED = [NaN, 0, MULTISPORT, 254];
+const FITNESS_EQUIPMENT = 4;
+
+const OTHER_SPORTS: Partial<Record<number, string>> = {
+  3: 'transition',
+  4: 'fitness equipment',
+  5: 'swimming',
+  7: 'soccer',
+  8: 'tennis',
+  10: 'training',
+  12: 'cross-country skiing',
+  13: 'alpine skiing',
+  14: 'snowboarding',
+  15: 'rowing',
+  19: 'paddling',
+  22: 'motorcycling',
+  24: 'driving',
+  25: 'golf',
+  30: 'inline skating',
+  31: 'climbing',
+  32: 'sailing',
+  37: 'paddleboarding',
+  41: 'kayaking',
+  62: 'interval training',
+};
+
+export function fitSport(code: number, subSport: number): SportLabel {
+  const indoorSport = INDOOR_SUB_SPORTS[subSport];
+  const indoor = indoorSport !== undefined || subSport === VIRTUAL;
+  const unnamed = UNNAMED.includes(code);
+  const sport = SPORTS[code] ?? (unnamed || code === FITNESS_EQUIPMENT ? indoorSport : undefined);
+  if (sport || unnamed) return { sport: sport ?? null, indoor };
+  return { sport: null, otherSport: OTHER_SPORTS[code] ?? `FIT sport ${code}` };
+}

@@ -1,0 +1,173 @@
+import { PointsBuilder, slicePoints } from '../../route/points';
+import type { DeviceTotals } from '../../workout/recording';
+import type { Pause } from '../content';
+import { known, NO_TOTALS, type Draft, type Reading, type SportLabel } from '../draft';
+import { checkPointCount, plannedRoute, Refusal, unreadable } from '../refusal';
+import { namesASport } from '../sport-names';
+import { FitMessages } from './messages';
+import * as fit from './profile';
+
+const MESSAGES_PER_SLICE = 2000;
+const DAY_MS = 86_400_000;
+const MAX_SESSIONS = 1000;
+
+interface Session {
+  start: number;
+  elapsedMs: number;
+  label: SportLabel;
+  device: DeviceTotals;
+}
+
+/** One activity per session, of every chained file. */
+export async function readFit(bytes: Uint8Array, pause: Pause): Promise<Reading> {
+  const drafts: Draft[] = [];
+  let refusal: Refusal | undefined;
+  for (let start = 0, files = 0; start >= 0 && files < MAX_SESSIONS; files++) {
+    const messages = new FitMessages(bytes, start);
+    const file = new FitFile(messages);
+    for (let count = 1; messages.next(); count++) {
+      file.take();
+      if (count % MESSAGES_PER_SLICE === 0) await pause();
+    }
+    const result = file.finish();
+    if (result instanceof Refusal) refusal ??= result;
+    else drafts.push(...result);
+    start = messages.nextFile;
+  }
+  // Heart-rate files chained to an activity hold no workout, and that is not worth a report.
+  return drafts.length > 0 || !refusal ? drafts : [refusal];
+}
+
+const epochMs = (fitSeconds: number) => fit.EPOCH_MS + fitSeconds * 1000;
+
+class FitFile {
+  private type = NaN;
+  private trainerApp = false;
+  private label: SportLabel = { sport: null };
+  /** By start time, since some devices write a session twice. */
+  private readonly sessions = new Map<number, Session>();
+  private readonly points = new PointsBuilder();
+  private firstRecord = NaN;
+  private lastRecord = NaN;
+  private distanceM = NaN;
+
+  constructor(private readonly messages: FitMessages) {}
+
+  take(): void {
+    const { messages } = this;
+    switch (messages.message) {
+      case fit.MESSAGE.record:
+        return this.takeRecord();
+      case fit.MESSAGE.session:
+        return this.takeSession();
+      case fit.MESSAGE.sport:
+      case fit.MESSAGE.lap: {
+        const fields = messages.message === fit.MESSAGE.lap ? fit.LAP : fit.SPORT;
+        if (!namesASport(this.label)) this.label = this.readLabel(fields);
+        return;
+      }
+      case fit.MESSAGE.event: {
+        const isTimer = messages.number(fit.EVENT.event) === fit.TIMER_EVENT;
+        if (isTimer && fit.TIMER_STOPS.includes(messages.number(fit.EVENT.type))) {
+          this.points.pause();
+        }
+        return;
+      }
+      case fit.MESSAGE.fileId:
+        this.type ||= messages.number(fit.FILE_ID.type);
+        this.trainerApp ||= fit.TRAINER_APPS.includes(messages.number(fit.FILE_ID.manufacturer));
+    }
+  }
+
+  finish(): Draft[] | Refusal {
+    const { type } = this;
+    if (type === fit.FILE_TYPE.course || type === fit.FILE_TYPE.segment) return plannedRoute();
+    if (type && type !== fit.FILE_TYPE.activity && type !== fit.FILE_TYPE.activitySummary) {
+      const reason = 'This FIT file holds device settings or monitoring data, not an activity.';
+      return new Refusal(reason, 'unrelated');
+    }
+    const sessions = [...this.sessions.values()].sort((a, b) => a.start - b.start);
+    if (sessions.length > 0) return this.split(sessions);
+    if (this.lastRecord > this.firstRecord) {
+      const device = { ...NO_TOTALS, distanceM: known(this.distanceM) };
+      return this.split([{ start: this.firstRecord, elapsedMs: NaN, label: this.label, device }]);
+    }
+    return this.messages.damaged ? unreadable() : new Refusal('This FIT file holds no recording.');
+  }
+
+  private readLabel(fields: { sport: number; subSport: number }): SportLabel {
+    return fit.fitSport(this.messages.number(fields.sport), this.messages.number(fields.subSport));
+  }
+
+  private takeRecord(): void {
+    const { messages } = this;
+    const time = epochMs(messages.time);
+    if (time !== time) return;
+    this.firstRecord ||= time;
+    this.lastRecord = time;
+    this.distanceM = messages.number(fit.RECORD.distanceCm) / 100 || this.distanceM;
+
+    const lat = messages.number(fit.RECORD.lat) * fit.DEGREES_PER_SEMICIRCLE;
+    const lon = messages.number(fit.RECORD.lon) * fit.DEGREES_PER_SEMICIRCLE;
+    if (lat !== lat || lon !== lon) return;
+    // A stored 0 would be 500 m below the sea, and is how some devices say "unknown".
+    const altitude =
+      messages.number(fit.RECORD.enhancedAltitude) || messages.number(fit.RECORD.altitude) || NaN;
+    let speed = messages.number(fit.RECORD.enhancedSpeedMmps);
+    if (speed !== speed) speed = messages.number(fit.RECORD.speedMmps);
+    const accuracyM = messages.number(fit.RECORD.accuracyM);
+    this.points.add(time, lat, lon, altitude / 5 - 500, speed / 1000, accuracyM);
+    checkPointCount(this.points.length);
+  }
+
+  private takeSession(): void {
+    const number = (field: number) => this.messages.number(field);
+    const elapsedMs = number(fit.SESSION.elapsedMs);
+    const start =
+      epochMs(number(fit.SESSION.start) || NaN) ||
+      epochMs(this.messages.time) - elapsedMs ||
+      this.firstRecord;
+    const isParent = number(fit.SESSION.sport) === fit.MULTISPORT && this.sessions.size > 0;
+    if (!Number.isFinite(start) || isParent || this.sessions.size >= MAX_SESSIONS) return;
+    this.sessions.set(start, {
+      start,
+      elapsedMs,
+      label: this.readLabel(fit.SESSION),
+      device: {
+        distanceM: known(number(fit.SESSION.distanceCm) / 100),
+        durationS: known(number(fit.SESSION.timerMs) / 1000),
+        energyKcal: known(number(fit.SESSION.kcal)),
+        elevGainM: known(number(fit.SESSION.ascentM)),
+      },
+    });
+  }
+
+  /** By time, not by place in the file: summaries come before the records or after them. */
+  private split(sessions: Session[]): Draft[] {
+    const all = this.points.build();
+    const single = sessions.length === 1;
+    let to = 0;
+    return sessions.map((session, i) => {
+      const from = to;
+      const nextStart = sessions[i + 1]?.start ?? Infinity;
+      while (to < all.length && all.time[to] < nextStart) to++;
+      const points = slicePoints(all, from, to);
+      const first = single ? this.firstRecord : points.time[0];
+      const last = single ? this.lastRecord : points.time[points.length - 1];
+      // The summary may have been stamped before the device knew the date.
+      const misdated = session.start < first - DAY_MS || session.start > last;
+      const start = misdated ? first : session.start;
+      const label = single && !namesASport(session.label) ? this.label : session.label;
+      return {
+        ...label,
+        indoor: label.indoor || session.label.indoor || this.trainerApp,
+        name: null,
+        start,
+        end: session.elapsedMs > 0 ? start + session.elapsedMs : Math.max(start, last || start),
+        device: session.device,
+        partial: this.messages.damaged || this.sessions.size === 0,
+        points,
+      };
+    });
+  }
+}

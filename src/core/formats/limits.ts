@@ -1,0 +1,27 @@
+export const KB = 1024;
+export const MB = 1024 * KB;
+export const GB = 1024 * MB;
+
+/** Each is far above what a real export holds. */
+export const LIMITS = {
+  /** Eleven days at one point a second. */
+  pointsPerWorkout: 1_000_000,
+  /** Expanded sizes. */
+  xmlBytes: 512 * MB,
+  fitBytes: 128 * MB,
+  csvBytes: 64 * MB,
+  healthBytes: 64 * GB,
+  archiveBytes: 32 * GB,
+  /** Real recordings shrink to between a half and a fortieth. */
+  expansion: 200,
+  /** Between one tag and the next. */
+  xmlTagBytes: 2 * MB,
+  xmlDepth: 100,
+  zipDepth: 4,
+  zipEntries: 200_000,
+  nameLength: 200,
+};
+
+export function sizeText(bytes: number): string {
+  return bytes >= GB ? `${bytes / GB} GB` : `${bytes / MB} MB`;
+}

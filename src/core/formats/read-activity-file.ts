@@ -1,0 +1,42 @@
+import type { Entry } from './archive/entry';
+import { openContent, type Machine } from './archive/open-content';
+import { allBytes } from './content';
+import type { Reading } from './draft';
+import { readFit } from './fit/read-fit';
+import { LIMITS } from './limits';
+import { recognise } from './recognise';
+import { Refusal, unreadable } from './refusal';
+import { readGpx } from './xml/read-gpx';
+import { readTcx } from './xml/read-tcx';
+
+export const ACTIVITY_NAME = /\.(fit|gpx|tcx)(\.gz)?$/i;
+
+/** The file is a zip or an export's index, whatever its name said. */
+export class NeedsPlanning extends Refusal {}
+
+/** Reads one FIT, GPX or TCX file, gzipped or not. */
+export async function readActivityFile(entry: Entry, machine: Machine): Promise<Reading> {
+  const content = await openContent(entry, machine);
+  switch (recognise(content.head)) {
+    case 'fit':
+      return readFit(await allBytes(content, LIMITS.fitBytes), machine.pause);
+    case 'gpx':
+      return readGpx(content);
+    case 'tcx':
+      return readTcx(content);
+    case 'unknown':
+      return [notAnActivity(entry.path, content.head, content.damaged)];
+    default:
+      throw new NeedsPlanning('This is an archive or a list of activities, not a recording.');
+  }
+}
+
+export function notAnActivity(path: string, head: Uint8Array, damaged: boolean): Refusal {
+  if (damaged) return unreadable();
+  const kind = ACTIVITY_NAME.test(path) || /\.zip$/i.test(path) ? 'fault' : 'unrelated';
+  const reason =
+    head.length === 0
+      ? 'The file is empty. Export or download it again.'
+      : 'This is not a FIT file, a GPX or TCX file in UTF-8, a zip, or an export from Strava or Apple Health.';
+  return new Refusal(reason, kind);
+}

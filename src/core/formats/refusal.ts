@@ -1,0 +1,33 @@
+import { LIMITS, sizeText } from './limits';
+
+/** Why a file, or one activity in it, is not imported. The message goes into the report. */
+export class Refusal extends Error {
+  constructor(
+    message: string,
+    /** Exports are full of files that are neither faulty nor workouts, and those go unreported. */
+    readonly kind: 'fault' | 'unrelated' | 'planned' = 'fault',
+  ) {
+    super(message);
+  }
+}
+
+export const plannedRoute = () =>
+  new Refusal('This is a planned route or course, not a recorded workout.', 'planned');
+
+export const otherSport = (name: string) =>
+  new Refusal(`Other sport (${name}). Only rides, runs, walks and hikes are imported.`);
+
+export const unreadable = () =>
+  new Refusal('The file is damaged or cut short, and none of it can be read. Export it again.');
+
+export const tooLarge = (limit: number) =>
+  new Refusal(`The file expands to more than ${sizeText(limit)}, the limit for its kind.`);
+
+export const zipBomb = () =>
+  new Refusal('The file expands far more than real recordings do, as a zip bomb would.');
+
+export function checkPointCount(count: number): void {
+  if (count <= LIMITS.pointsPerWorkout) return;
+  const limit = LIMITS.pointsPerWorkout.toLocaleString('en');
+  throw new Refusal(`The recording has more than ${limit} points. Split it and import the parts.`);
+}

@@ -1,0 +1,94 @@
+import Papa from 'papaparse';
+import type { DeviceTotals } from '../../workout/recording';
+import { allBytes, type Content, type Pause } from '../content';
+import { cleanName, known, type SportLabel } from '../draft';
+import { LIMITS } from '../limits';
+import { namesASport, sportNamed } from '../sport-names';
+import { readNumber } from '../values';
+import { findColumns, isActivityFile, type Columns } from './columns';
+import { dayOrderOf, readDate, type DayOrder } from './dates';
+
+export interface StravaRow {
+  /** Its date as written, by which the user can find it. */
+  when: string;
+  /** Relative to the index. */
+  file: string | null;
+  name: string | null;
+  label: SportLabel;
+  /** For when there is no file to read: the row's own figures, or why they will not do. */
+  figures: { start: number; end: number; device: DeviceTotals } | string;
+}
+
+const MIN_COLUMNS = 6;
+
+export function isStravaIndex(head: string): boolean {
+  return !/^\s*[<[{]/.test(head) && readTable(head) !== null;
+}
+
+/** Reads the `activities.csv` of a Strava export. */
+export async function readStravaIndex(content: Content, pause: Pause): Promise<StravaRow[]> {
+  const table = readTable(new TextDecoder().decode(await allBytes(content, LIMITS.csvBytes)));
+  if (!table) return [];
+  const { columns, rows } = table;
+  const order = dayOrderOf(rows.map((row) => row[columns.date] ?? ''));
+  const read = [];
+  for (const row of rows) {
+    await pause();
+    read.push(readRow(row, columns, order));
+  }
+  return read;
+}
+
+function readTable(text: string): { columns: Columns; rows: string[][] } | null {
+  // The header is the first wide line: spreadsheets put titles and "sep=;" above it.
+  const firstLines = text.split(/\r\n?|\n/, 20);
+  const split = (line: string, delimiter: string) =>
+    line.split(delimiter).filter((cell) => /[^"\s]/.test(cell));
+  for (const line of firstLines) {
+    const [delimiter] = [',', ';', '\t', '|'].sort(
+      (a, b) => split(line, b).length - split(line, a).length,
+    );
+    if (split(line, delimiter).length < MIN_COLUMNS) continue;
+    const body = text.slice(text.indexOf(line)).replace(/\r\n?/g, '\n');
+    const { data } = Papa.parse<string[]>(body, { delimiter, newline: '\n' });
+    const [header, ...rest] = data.map((row) => row.map((cell) => cell.trim()));
+    const rows = rest.filter(
+      (row) => row.filter(Boolean).length > 2 && row.join() !== header.join(),
+    );
+    const columns = findColumns(header, rows);
+    return columns && { columns, rows };
+  }
+  return null;
+}
+
+function readRow(row: string[], columns: Columns, order: DayOrder): StravaRow {
+  const text = (column: keyof Columns) => row[columns[column]] ?? '';
+  const number = (column: keyof Columns) => readNumber(text(column));
+  const label = sportNamed(text('type'));
+  const when = cleanName(text('date')) ?? '';
+
+  function figures(): StravaRow['figures'] {
+    const start = readDate(when, order);
+    const elapsedS = number('elapsedS');
+    if (!namesASport(label))
+      return `its sport, "${cleanName(text('type')) ?? ''}", is not one we know`;
+    if (!Number.isFinite(start))
+      return `its date, "${when}", does not clearly give a day, month and time`;
+    if (columns.distanceM < 0)
+      return 'the list does not say whether its distance is in kilometres or miles';
+    if (!(elapsedS > 0)) return 'it has no duration in seconds';
+    if (text('distanceM') && !(number('distanceM') >= 0)) {
+      return `its distance, "${cleanName(text('distanceM'))}", is not a plain number`;
+    }
+    const device = {
+      distanceM: known(number('distanceM')),
+      durationS: number('movingS') || elapsedS,
+      energyKcal: known(number('energyKcal')),
+      elevGainM: known(number('elevGainM')),
+    };
+    return { start, end: start + elapsedS * 1000, device };
+  }
+
+  const file = isActivityFile(text('file')) ? text('file') : null;
+  return { when, file, name: cleanName(text('name')), label, figures: figures() };
+}

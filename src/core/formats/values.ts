@@ -1,0 +1,26 @@
+/** NaN where there is no number: an empty value is unknown, not 0. Accepts a decimal comma. */
+export function readNumber(text: string | undefined): number {
+  if (!text) return NaN;
+  const value = +text;
+  if (value === 0) return text.includes('0') ? 0 : NaN;
+  return value === value ? value : +text.replace(',', '.');
+}
+
+const TIMESTAMP =
+  /^\s*(\d{4})[-/]?(\d\d?)[-/]?(\d\d?)[T\s]+(\d\d?):?(\d\d)(?::?(\d\d(?:[.,]\d+)?))?\s*(?:Z|UTC|GMT)?(?:([+-])(\d\d?):?(\d\d)?)?\s*$/i;
+
+/** Epoch milliseconds of a year-first timestamp, or NaN. One with no zone is UTC. */
+export function readTimestamp(text: string | undefined): number {
+  if (!text) return NaN;
+  if (text[10] === 'T' && text[text.length - 1] === 'Z') {
+    const time = Date.parse(text);
+    if (time === time) return time;
+  }
+  const match = TIMESTAMP.exec(text);
+  if (!match) return NaN;
+  const [, year, month, day, hour, minute, second = '0', sign, zoneHours = 0, zoneMinutes = 0] =
+    match;
+  const offsetMinutes = (+zoneHours * 60 + +zoneMinutes) * (sign === '-' ? -1 : 1);
+  const wholeMinute = Date.UTC(+year, +month - 1, +day, +hour, +minute - offsetMinutes);
+  return wholeMinute + Math.round(readNumber(second) * 1000);
+}

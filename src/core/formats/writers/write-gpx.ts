@@ -1,0 +1,86 @@
+import type { Points } from '../../route/points';
+import type { Recording } from '../../workout/recording';
+
+const POINTS_PER_PIECE = 1000;
+const DAY_MS = 86_400_000;
+const TWO_DIGITS = Array.from({ length: 60 }, (_, n) => String(n).padStart(2, '0'));
+
+export function writeGpx(recording: Recording): string {
+  return [...gpxPieces(recording)].join('');
+}
+
+/** GPX 1.1, in pieces short enough to write between frames. */
+export function* gpxPieces({ name, sport, start, device, points }: Recording): Iterable<string> {
+  const totals =
+    element('gpxtrkx:Distance', device.distanceM) +
+    element('gpxtrkx:TimerTime', device.durationS) +
+    element('gpxtrkx:Ascent', device.elevGainM) +
+    element('gpxtrkx:Calories', device.energyKcal);
+  yield (
+    '<?xml version="1.0" encoding="UTF-8"?>\n' +
+    '<gpx version="1.1" creator="Workout Route Heatmap" xmlns="http://www.topografix.com/GPX/1/1"' +
+    ' xmlns:gpxtrkx="http://www.garmin.com/xmlschemas/TrackStatsExtension/v1">\n' +
+    `<metadata><time>${new Date(start).toISOString()}</time></metadata>\n<trk>` +
+    element('name', name && escapeText(name)) +
+    element('type', sport) +
+    element('extensions', element('gpxtrkx:TrackStatsExtension', totals || null) || null) +
+    '\n<trkseg>\n'
+  );
+
+  const resumes = new Set(points.resumes);
+  const timeText = createClock();
+  for (let from = 0; from < points.length; from += POINTS_PER_PIECE) {
+    const lines = [];
+    for (let i = from; i < Math.min(points.length, from + POINTS_PER_PIECE); i++) {
+      if (resumes.has(i)) lines.push('</trkseg>\n<trkseg>\n');
+      lines.push(pointText(points, i, timeText));
+    }
+    yield lines.join('');
+  }
+  yield '</trkseg>\n</trk>\n</gpx>\n';
+}
+
+function pointText(points: Points, i: number, timeText: (time: number) => string): string {
+  const lat = Math.round(points.lat[i] * 1e7) / 1e7;
+  const lon = Math.round(points.lon[i] * 1e7) / 1e7;
+  if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180)) return '';
+  const altitudeM = Math.round(points.altitudeM[i] * 100) / 100;
+  const time = points.time[i];
+  return (
+    `<trkpt lat="${decimal(lat)}" lon="${decimal(lon)}">` +
+    (Number.isFinite(altitudeM) ? `<ele>${altitudeM}</ele>` : '') +
+    (Number.isFinite(time) ? `<time>${timeText(time)}</time>` : '') +
+    '</trkpt>\n'
+  );
+}
+
+/** GPX forbids the exponent that JavaScript gives very small numbers. */
+const decimal = (degrees: number) => (Math.abs(degrees) < 1e-6 ? degrees.toFixed(7) : degrees);
+
+/** `toISOString` for every point would be most of the cost of a backup. */
+function createClock() {
+  let day = NaN;
+  let date = '';
+  return (time: number) => {
+    if (time % 1000 !== 0 || time < 0) return new Date(time).toISOString();
+    if (Math.floor(time / DAY_MS) !== day) {
+      day = Math.floor(time / DAY_MS);
+      date = new Date(time).toISOString().slice(0, 11);
+    }
+    const seconds = (time % DAY_MS) / 1000;
+    const hours = TWO_DIGITS[Math.floor(seconds / 3600)];
+    return `${date}${hours}:${TWO_DIGITS[Math.floor(seconds / 60) % 60]}:${TWO_DIGITS[seconds % 60]}Z`;
+  };
+}
+
+function element(name: string, content: string | number | null): string {
+  return content === null ? '' : `<${name}>${content}</${name}>`;
+}
+
+function escapeText(text: string): string {
+  return text
+    .replace(/[\p{Cc}\p{Cs}\uFFFE\uFFFF]/gu, ' ')
+    .replaceAll('&', '&amp;')
+    .replaceAll('<', '&lt;')
+    .replaceAll('>', '&gt;');
+}

@@ -1,0 +1,69 @@
+import type { Content } from '../content';
+import { cleanName, known, NO_TOTALS, type Reading } from '../draft';
+import { plannedRoute, Refusal, unreadable } from '../refusal';
+import { isTrainerApp, sportNamed, stravaSport } from '../sport-names';
+import { readNumber } from '../values';
+import { readTrackXml } from './read-track-xml';
+import { TrackBuilder } from './track-builder';
+
+/** Garmin's track statistics extension, which OpenTracks and our own export write too. */
+const TOTALS = new Map<string, keyof typeof NO_TOTALS>([
+  ['Distance', 'distanceM'],
+  ['TimerTime', 'durationS'],
+  ['Calories', 'energyKcal'],
+  ['Ascent', 'elevGainM'],
+]);
+
+const newTrack = () => ({
+  builder: new TrackBuilder(),
+  name: '',
+  type: '',
+  device: { ...NO_TOTALS },
+});
+
+/** One activity per track. */
+export async function readGpx(content: Content): Promise<Reading> {
+  const reading: Reading = [];
+  let creator = '';
+  let title = '';
+  let hasPlan = false;
+  let track: ReturnType<typeof newTrack> | null = null;
+
+  function endTrack(partial: boolean) {
+    if (!track) return;
+    const { builder, type, device } = track;
+    const name = cleanName(track.name) ?? cleanName(title);
+    track = null;
+    if (builder.isPlan) hasPlan = true;
+    if (builder.isPlan || !builder.start) return;
+    const label = /strava/i.test(creator) ? stravaSport(type) : sportNamed(type);
+    const indoor = label.indoor || isTrainerApp(creator) || isTrainerApp(name ?? '');
+    const { start, end } = builder;
+    const points = builder.points.build();
+    reading.push({ ...label, indoor, name, start, end, device, partial, points });
+  }
+
+  const whole = await readTrackXml(content, {
+    pointName: 'trkpt',
+    fieldNames: ['time', 'lat', 'lon', 'ele', 'speed', 'hAcc', 'vAcc'],
+    point: (values) => (track ??= newTrack()).builder.add(values),
+    open(name, attributes) {
+      if (name === 'gpx') creator = attributes.creator ?? '';
+      else if (name === 'trkseg') track?.builder.points.pause();
+      else if (name === 'rtept') hasPlan = true;
+    },
+    close(name, text, parent) {
+      const total = parent === 'TrackStatsExtension' && TOTALS.get(name);
+      if (total) (track ??= newTrack()).device[total] = known(readNumber(text));
+      else if (name === 'trk') endTrack(false);
+      else if (parent === 'trk' && (name === 'name' || name === 'type')) {
+        (track ??= newTrack())[name] = text;
+      } else if (name === 'name' && (parent === 'metadata' || parent === 'gpx')) title = text;
+    },
+  });
+  endTrack(!whole);
+
+  if (hasPlan) reading.push(plannedRoute());
+  if (reading.length > 0) return reading;
+  return [whole ? new Refusal('This GPX file holds no recorded track.') : unreadable()];
+}

@@ -1,0 +1,76 @@
+import type { Content } from '../content';
+import { known, NO_TOTALS, type Reading } from '../draft';
+import { plannedRoute, Refusal, unreadable } from '../refusal';
+import { isTrainerApp, sportNamed } from '../sport-names';
+import { readNumber, readTimestamp } from '../values';
+import { readTrackXml } from './read-track-xml';
+import { TrackBuilder } from './track-builder';
+
+const LAP_TOTALS = new Map<string, keyof typeof NO_TOTALS>([
+  ['DistanceMeters', 'distanceM'],
+  ['TotalTimeSeconds', 'durationS'],
+  ['Calories', 'energyKcal'],
+]);
+
+const newActivity = (sport: string) => ({
+  label: sportNamed(sport),
+  builder: new TrackBuilder(),
+  device: { ...NO_TOTALS },
+  id: NaN,
+  firstLap: NaN,
+  tracksInLap: 0,
+});
+
+/** One activity per `Activity`, those of a multisport session included. */
+export async function readTcx(content: Content): Promise<Reading> {
+  const reading: Reading = [];
+  let hasCourse = false;
+  let activity: ReturnType<typeof newActivity> | null = null;
+
+  function endActivity(partial: boolean) {
+    if (!activity) return;
+    const { label, builder, id, firstLap } = activity;
+    // The laps of a file that is cut short need not describe the points that are left.
+    const device = partial && builder.points.length > 0 ? NO_TOTALS : activity.device;
+    activity = null;
+    const stated = firstLap || id;
+    // Some apps write a lap's start in local time and call it UTC; the points are then right.
+    const start =
+      Math.abs(stated - builder.start) > 1_800_000 ? builder.start : stated || builder.start;
+    if (!start) return;
+    const end = Math.max(builder.end || start, start + (device.durationS ?? 0) * 1000);
+    const points = builder.points.build();
+    reading.push({ ...label, name: null, start, end, device, partial, points });
+  }
+
+  const whole = await readTrackXml(content, {
+    pointName: 'Trackpoint',
+    fieldNames: ['Time', 'LatitudeDegrees', 'LongitudeDegrees', 'AltitudeMeters', 'Speed'],
+    point: (values) => activity?.builder.add(values),
+    open(name, attributes, parent) {
+      if (name === 'Activity') activity = newActivity(attributes.Sport ?? '');
+      else if (name === 'Course' && parent === 'Courses') hasCourse = true;
+      else if (activity && name === 'Lap') {
+        activity.firstLap ||= readTimestamp(attributes.StartTime);
+        activity.tracksInLap = 0;
+      } else if (activity && name === 'Track' && activity.tracksInLap++ > 0) {
+        activity.builder.points.pause();
+      }
+    },
+    close(name, text, parent) {
+      if (!activity) return;
+      const total = parent === 'Lap' && LAP_TOTALS.get(name);
+      if (total) {
+        activity.device[total] = known((activity.device[total] ?? 0) + (readNumber(text) || 0));
+      } else if (name === 'Id' && parent === 'Activity') activity.id = readTimestamp(text);
+      else if (name === 'Name' && parent === 'Creator')
+        activity.label.indoor ||= isTrainerApp(text);
+      else if (name === 'Activity') endActivity(false);
+    },
+  });
+  endActivity(true);
+
+  if (hasCourse) reading.push(plannedRoute());
+  if (reading.length > 0) return reading;
+  return [whole ? new Refusal('This TCX file holds no recorded activity.') : unreadable()];
+}

@@ -1,0 +1,122 @@
+import type { Content } from '../content';
+import { LIMITS } from '../limits';
+import { shapeOf, type PointShape } from './point-shape';
+import { localName, XmlReader, type XmlHandler } from './xml-reader';
+
+export type PointValues = (string | undefined)[];
+
+export interface TrackHandler extends XmlHandler {
+  pointName: string;
+  /** Attributes of a point, or of elements or their text anywhere inside it. */
+  fieldNames: readonly string[];
+  /** In the order of `fieldNames`. The array is reused. */
+  point(values: PointValues): void;
+}
+
+const MAX_SHAPES = 48;
+
+/** Reads GPX or TCX. Resolves to whether the document was whole. */
+export async function readTrackXml(content: Content, handler: TrackHandler): Promise<boolean> {
+  const reader = new TrackReader(handler);
+  const decoder = new TextDecoder();
+  for await (const chunk of content.chunks(LIMITS.xmlBytes)) {
+    reader.write(decoder.decode(chunk, { stream: true }));
+  }
+  return reader.xml.complete;
+}
+
+/**
+ * Nearly all of a track is the same point markup over and over. The parser reads the first point
+ * of each shape; a regular expression made from it reads the others, several times as fast.
+ */
+class TrackReader implements XmlHandler {
+  readonly xml = new XmlReader(this);
+  private readonly values: PointValues;
+  private readonly shapes: PointShape[] = [];
+  private attemptsLeft = MAX_SHAPES;
+  private closingTag: string;
+  /** How deep the parser is inside a point; 0 outside. */
+  private depth = 0;
+  /** Since the last piece of markup was given to the parser. */
+  private pointsParsed = 0;
+  private otherTagsParsed = 0;
+
+  constructor(private readonly handler: TrackHandler) {
+    this.values = handler.fieldNames.map(() => undefined);
+    this.closingTag = `</${handler.pointName}>`;
+  }
+
+  write(text: string): void {
+    let betweenPoints = false;
+    for (let at = 0; at < text.length;) {
+      if (betweenPoints) at = this.readKnownShapes(text, at);
+      const found = text.indexOf(this.closingTag, at);
+      const end = found < 0 ? text.length : found + this.closingTag.length;
+      const markup = text.slice(at, end);
+      this.pointsParsed = this.otherTagsParsed = 0;
+      this.xml.write(markup);
+      at = end;
+
+      // The closing tag may have been inside a comment, unless the parser has just reported it.
+      const endedPoint =
+        found >= 0 && this.pointsParsed === 1 && this.depth === 0 && !/<[!?]/.test(markup);
+      if (betweenPoints && endedPoint && this.otherTagsParsed === 0) this.learn(markup);
+      betweenPoints = endedPoint;
+    }
+  }
+
+  open(...[name, attributes, parent, rawName]: Parameters<XmlHandler['open']>): void {
+    if (this.depth === 0) {
+      if (name !== this.handler.pointName) {
+        this.otherTagsParsed++;
+        return this.handler.open(name, attributes, parent, rawName);
+      }
+      this.closingTag = `</${rawName}>`;
+      this.values.fill(undefined);
+    }
+    this.depth++;
+    for (const key in attributes) this.setField(localName(key), attributes[key]);
+  }
+
+  close(name: string, text: string, parent: string | undefined): void {
+    if (this.depth === 0) {
+      this.otherTagsParsed++;
+      this.handler.close(name, text, parent);
+    } else if (--this.depth > 0) {
+      this.setField(name, text);
+    } else {
+      this.pointsParsed++;
+      this.handler.point(this.values);
+    }
+  }
+
+  private setField(name: string, value: string | undefined): void {
+    const field = this.handler.fieldNames.indexOf(name);
+    if (field >= 0) this.values[field] = value;
+  }
+
+  private learn(markup: string): void {
+    const shape = this.attemptsLeft-- > 0 && shapeOf(markup, this.handler.fieldNames);
+    if (shape) this.shapes.unshift(shape);
+  }
+
+  /** Returns where the first markup of no known shape begins. */
+  private readKnownShapes(text: string, from: number): number {
+    const { shapes, values, handler } = this;
+    let at = from;
+    for (let tried = 0; tried < shapes.length; tried++) {
+      const { pattern, fields } = shapes[tried];
+      pattern.lastIndex = at;
+      let match = pattern.exec(text);
+      if (!match) continue;
+      values.fill(undefined);
+      do {
+        for (let i = 0; i < fields.length; i++) values[fields[i]] = match[i + 1];
+        handler.point(values);
+        at = pattern.lastIndex;
+      } while ((match = pattern.exec(text)));
+      tried = -1;
+    }
+    return at;
+  }
+}

@@ -1,0 +1,59 @@
+import type { HealthWorkout } from '../formats/apple-health/workouts';
+import type { Entry } from '../formats/archive/entry';
+import type { Machine } from '../formats/archive/open-content';
+import type { Refusal } from '../formats/refusal';
+import type { StravaRow } from '../formats/strava/read-index';
+import type { PreparedWorkout } from '../workout/summary';
+import type { Skipped } from './report';
+
+/** What a worker is given: a file, or one line of an export's index with the files it names. */
+export interface Job {
+  source: string;
+  files: Entry[];
+  strava?: StravaRow;
+  health?: HealthWorkout;
+  /** It lies beside an export's index without being listed in it. */
+  besideIndex?: boolean;
+  /** How many zips it is inside. */
+  depth?: number;
+}
+
+export interface Outcome {
+  workouts: PreparedWorkout[];
+  skipped: Skipped[];
+  partial: Skipped[];
+  /** Files that are no activity. They are reported only where there are few. */
+  unrelated: Skipped[];
+  /** The job's file is a zip or an index that had an activity's name. */
+  needsPlanning?: boolean;
+}
+
+export function outcomeOf(parts: Partial<Outcome> = {}): Outcome {
+  return { workouts: [], skipped: [], partial: [], unrelated: [], ...parts };
+}
+
+export function mergeInto(outcome: Outcome, more: Outcome): Outcome {
+  for (const workout of more.workouts) outcome.workouts.push(workout);
+  for (const list of ['skipped', 'partial', 'unrelated'] as const) {
+    for (const line of more[list]) outcome[list].push(line);
+  }
+  return outcome;
+}
+
+/** An export's photos, settings and planned routes are passed over without a word. */
+export function refusedOutcome({ kind, message: reason }: Refusal, job: Job): Outcome {
+  const lines = [{ source: job.source, reason }];
+  if (kind !== 'fault' && job.besideIndex) return outcomeOf();
+  if (kind !== 'unrelated') return outcomeOf({ skipped: lines });
+  return outcomeOf(job.files[0]?.inArchive ? {} : { unrelated: lines });
+}
+
+/** Where jobs are done: on this thread, or in a pool of workers. */
+export interface JobRunner {
+  /** How many jobs to hand over at once. */
+  capacity: number;
+  /** For the planning, which stays on this thread. */
+  machine: Machine;
+  /** Rejects only when the whole import must stop. */
+  run(job: Job): Promise<Outcome>;
+}

@@ -1,0 +1,24 @@
+import type { SourceFile } from '@/core/importing/source-file';
+
+export interface PickedFile extends SourceFile {
+  /** In the browser. */
+  file?: File;
+  /** On the phone: a temporary copy, which may be moved. */
+  uri?: string;
+  /** Frees the temporary copy, where there is one. */
+  release?(): void;
+}
+
+/** Resolves to no files when the user cancels. */
+export type PickFiles = (options: {
+  multiple: boolean;
+  /** In the browser, the input's `accept`. */
+  accept?: string;
+}) => Promise<PickedFile[]>;
+export type PickFolder = () => Promise<PickedFile[]>;
+
+/** Returns a function that stops listening. */
+export type OnFilesDropped = (
+  handler: (files: PickedFile[]) => void,
+  onHover: (hovering: boolean) => void,
+) => () => void;

@@ -1,0 +1,27 @@
+import { DamagedStream, inflateInPieces, type Inflater } from '@/core/formats/archive/inflate';
+import type { Machine } from '@/core/formats/archive/open-content';
+import { KB } from '@/core/formats/limits';
+import type { Job, Outcome } from '@/core/importing/job';
+import { readJob } from '@/core/importing/read-job';
+import { inflateNatively } from './native-inflate';
+
+export const UNPAUSED: Machine = {
+  inflate: inflateNatively,
+  pause: async () => {},
+  chunkBytes: 1024 * KB,
+};
+
+/** For a thread with nothing else to do. A damaged file is read again, to its last good byte. */
+export async function runNatively(job: Job): Promise<Outcome> {
+  let damaged = false;
+  const inflate: Inflater = async function* (chunks, compression) {
+    try {
+      yield* inflateNatively(chunks, compression);
+    } catch (error) {
+      damaged ||= error instanceof DamagedStream;
+      throw error;
+    }
+  };
+  const outcome = await readJob(job, { ...UNPAUSED, inflate });
+  return damaged ? readJob(job, { ...UNPAUSED, inflate: inflateInPieces }) : outcome;
+}

@@ -1,0 +1,16 @@
+import { importFiles } from '@/core/importing/import-files';
+import type { ImportContext, ImportReport } from '@/core/importing/report';
+import type { PickedFile } from '@/platform/files';
+import { startRunner } from '@/platform/importer';
+import { commit, currentSummaries, openLibrary, readValue } from './library';
+
+// Apart from importing.ts, so that the readers load only when there are files to read.
+
+export async function importPickedFiles(
+  files: PickedFile[],
+  context: ImportContext,
+): Promise<ImportReport> {
+  await openLibrary();
+  const library = { summaries: currentSummaries, commit, readValue };
+  return importFiles(files, { ...context, library, startRunner });
+}

@@ -1,0 +1,97 @@
+import { FitBaseType, FitEncoder } from 'fit-file-parser';
+
+// FIT and TCX as devices write them, from a recording. GPX has a writer in the app itself.
+
+const FIT_SPORTS = { running: 1, cycling: 2, walking: 11, hiking: 17 };
+const TCX_SPORTS = { running: 'Running', cycling: 'Biking' };
+
+const field = (size, baseType, invalid) => (number, value) => ({
+  number,
+  size,
+  baseType,
+  value: Number.isFinite(value) ? Math.round(value) : invalid,
+});
+export const u8 = field(1, FitBaseType.Uint8, 0xff);
+export const u16 = field(2, FitBaseType.Uint16, 0xffff);
+export const u32 = field(4, FitBaseType.Uint32, 0xffffffff);
+const s32 = field(4, FitBaseType.Sint32, 0x7fffffff);
+const fitTime = (time) => FitEncoder.toFitTimestamp(new Date(time));
+const semicircles = (degrees) => Math.min(2 ** 31 - 2, (degrees * 2 ** 31) / 180);
+const scaled = (value, scale) => (value === null ? NaN : value * scale);
+const heartRate = (i) => 120 + (i % 41);
+const cadence = (i) => 75 + (i % 19);
+
+/** Several recordings make a multisport file. A recording may carry `fitSport` and `fitSubSport`. */
+export function writeFit(recordings, { summaryFirst = false, fileType = 4 } = {}) {
+  const encoder = new FitEncoder();
+  const legs = [recordings].flat();
+  encoder.writeMessage(0, [u8(0, fileType), u16(1, 255), u32(4, fitTime(legs[0].start))]);
+  const writeSessions = () => legs.forEach((leg) => encoder.writeMessage(18, sessionOf(leg), 3));
+
+  if (summaryFirst) writeSessions();
+  for (const { points } of legs) {
+    for (let i = 0; i < points.length; i++) {
+      if (points.resumes.includes(i)) {
+        encoder.writeMessage(21, [u32(253, fitTime(points.time[i - 1])), u8(0, 0), u8(1, 4)], 2);
+      }
+      const record = [
+        u32(253, fitTime(points.time[i])),
+        s32(0, semicircles(points.lat[i])),
+        s32(1, semicircles(points.lon[i])),
+        u16(2, Math.max(0, (points.altitudeM[i] + 500) * 5)),
+        u16(6, points.speedMps[i] < 0 ? NaN : Math.min(65, points.speedMps[i]) * 1000),
+        u8(3, heartRate(i)),
+        u8(4, cadence(i)),
+      ];
+      encoder.writeMessage(20, record, 1);
+    }
+  }
+  if (!summaryFirst) writeSessions();
+  return encoder.close();
+}
+
+function sessionOf({ start, end, sport, fitSport, fitSubSport = 0, indoor, device }) {
+  return [
+    u32(253, fitTime(end)),
+    u32(2, fitTime(start)),
+    u8(5, fitSport ?? FIT_SPORTS[sport] ?? 0),
+    u8(6, indoor ? 58 : fitSubSport),
+    u32(7, end - start),
+    u32(8, scaled(device.durationS, 1000)),
+    u32(9, scaled(device.distanceM, 100)),
+    u16(11, scaled(device.energyKcal, 1)),
+    u16(22, scaled(device.elevGainM, 1)),
+  ];
+}
+
+const element = (name, value) =>
+  value === null || Number.isNaN(value) ? '' : `<${name}>${value}</${name}>`;
+
+export function writeTcx({ start, sport, device, points }) {
+  const iso = (time) => new Date(time).toISOString();
+  const lines = [
+    '<?xml version="1.0" encoding="UTF-8"?>',
+    '<TrainingCenterDatabase xmlns="http://www.garmin.com/xmlschemas/TrainingCenterDatabase/v2">',
+    `<Activities><Activity Sport="${TCX_SPORTS[sport] ?? 'Other'}"><Id>${iso(start)}</Id>`,
+    `<Lap StartTime="${iso(start)}">`,
+    element('TotalTimeSeconds', device.durationS),
+    element('DistanceMeters', device.distanceM),
+    element('Calories', device.energyKcal && Math.round(device.energyKcal)),
+    '<Track>',
+  ];
+  for (let i = 0; i < points.length; i++) {
+    if (points.resumes.includes(i)) lines.push('</Track><Track>');
+    lines.push(
+      `<Trackpoint><Time>${iso(points.time[i])}</Time><Position>` +
+        element('LatitudeDegrees', points.lat[i].toFixed(7)) +
+        element('LongitudeDegrees', points.lon[i].toFixed(7)) +
+        '</Position>' +
+        element('AltitudeMeters', Math.round(points.altitudeM[i] * 10) / 10) +
+        element('HeartRateBpm', element('Value', heartRate(i))) +
+        element('Cadence', cadence(i)) +
+        '</Trackpoint>',
+    );
+  }
+  lines.push('</Track></Lap></Activity></Activities></TrainingCenterDatabase>');
+  return lines.join('\n');
+}
