@@ -1,0 +1,42 @@
+import type { ImportProgress, Skipped } from '../importing/report';
+import type { Change } from '../library/store';
+import type { Summary } from '../workout/summary';
+import { CHECKPOINT_KEY, type Checkpoint } from './checkpoint';
+import type { HealthStore } from './health-store';
+
+export interface HealthContext {
+  health: HealthStore;
+  library: {
+    /** Includes every finished commit. */
+    summaries(): ReadonlyMap<string, Summary>;
+    readRoute(id: string): Promise<Uint8Array | null>;
+    readValue(key: string): Promise<unknown>;
+    commit(change: Change): Promise<unknown>;
+  };
+  signal: { readonly aborted: boolean };
+  onProgress(progress: ImportProgress): void;
+  /** Awaited between steps of work; lets the screen run when it is its turn. */
+  pause(): Promise<void>;
+  now(): number;
+}
+
+/** One import, as its two steps share it. */
+export interface HealthImport extends HealthContext {
+  checkpoint: Checkpoint;
+  /** Ids of the recordings that Health listed, and of those that were new to us. */
+  listed: Set<string>;
+  added: Set<string>;
+  skipped: Skipped[];
+}
+
+/** Stores a change together with the progress that it stands for. */
+export async function advance(run: HealthImport, to: Partial<Checkpoint>, change: Change = {}) {
+  const checkpoint = { ...run.checkpoint, ...to };
+  await run.library.commit({ ...change, values: { [CHECKPOINT_KEY]: checkpoint } });
+  run.checkpoint = checkpoint;
+}
+
+/** Names a workout in the import report. */
+export function describe({ source, start }: { source: string; start: number }): string {
+  return `Health: ${source}, ${new Date(start).toISOString().slice(0, 10)}`;
+}

@@ -1,0 +1,71 @@
+import { PointsBuilder, type Points } from '../route/points';
+import type { HealthRoute, HealthWorkout } from './health-store';
+
+const EVENT = { pause: 1, resume: 2, motionResumed: 6 };
+const POINTS_PER_STEP = 10_000;
+
+/** Joins a workout's routes into one line, keeping what lies within `span`. Yields now and then. */
+export function* routePoints(
+  { events }: HealthWorkout,
+  routes: readonly HealthRoute[],
+  span: { start: number; end: number },
+): Generator<void, Points> {
+  const pauses = pausesOf(events);
+  const points = new PointsBuilder();
+  let nextPause = 0;
+  let coveredUntil = -Infinity;
+
+  for (const { locations } of currentRoutes(routes)) {
+    if (points.length > 0) points.pause();
+    for (let i = 0; i < locations.length; i++) {
+      if (i % POINTS_PER_STEP === POINTS_PER_STEP - 1) yield;
+      const location = locations[i];
+      const time = location.date.getTime();
+      if (time <= coveredUntil || time < span.start || time > span.end) continue;
+      for (; nextPause < pauses.length && pauses[nextPause].to <= time; nextPause++) points.pause();
+      // Some apps go on recording through a pause, train ride and all.
+      if (nextPause < pauses.length && pauses[nextPause].from < time) continue;
+      points.add(
+        time,
+        location.latitude,
+        location.longitude,
+        location.verticalAccuracy < 0 ? NaN : location.altitude,
+        location.speed < 0 ? NaN : location.speed,
+        location.horizontalAccuracy,
+      );
+    }
+    coveredUntil = Math.max(coveredUntil, locations[locations.length - 1].date.getTime());
+  }
+  return points.build();
+}
+
+/** In time order, the fuller first where two start together, without replaced versions. */
+function currentRoutes(routes: readonly HealthRoute[]): HealthRoute[] {
+  const version = (route: HealthRoute) => route.HKMetadataKeySyncVersion ?? 0;
+  const replaces = (newer: HealthRoute, older: HealthRoute) =>
+    newer.HKMetadataKeySyncIdentifier !== undefined &&
+    newer.HKMetadataKeySyncIdentifier === older.HKMetadataKeySyncIdentifier &&
+    version(newer) > version(older);
+  const start = (route: HealthRoute) => route.locations[0].date.getTime();
+  const filled = routes.filter((route) => route.locations.length > 0);
+  return filled
+    .filter((route) => !filled.some((other) => replaces(other, route)))
+    .sort((a, b) => start(a) - start(b) || b.locations.length - a.locations.length);
+}
+
+/**
+ * An automatic pause marks a stop but hides no points. Nor does a pause that is never resumed,
+ * since some apps leave that event out.
+ */
+function pausesOf(events: HealthWorkout['events']): { from: number; to: number }[] {
+  const pauses = [];
+  let pausedAt: number | null = null;
+  for (const { type, time } of [...events].sort((a, b) => a.time - b.time)) {
+    if (type === EVENT.pause) pausedAt = time;
+    if (type === EVENT.resume || (type === EVENT.motionResumed && pausedAt === null)) {
+      pauses.push({ from: pausedAt ?? time, to: time });
+      pausedAt = null;
+    }
+  }
+  return pauses;
+}
