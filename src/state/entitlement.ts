@@ -47,9 +47,10 @@ function remember(entitlement: Entitlement): void {
   useSubscription.setState({ subscription: inForce(entitlement) });
 }
 
-/** Call once, before the first check. */
-export function listenToAppStore(): void {
-  appStore?.onTransaction((transaction) => {
+/** Call before the first check. Returns the function that stops it. */
+export function listenToAppStore(): () => void {
+  if (!appStore) return () => {};
+  return appStore.onTransaction((transaction) => {
     const granted = grantedBy(transaction, Date.now());
     if (!granted) return void checkSubscription();
     purchases++;

@@ -20,7 +20,7 @@ export type PurchaseOutcome = 'purchased' | 'cancelled' | 'deferred';
 /** The store, for our one product. Each call rejects where the store cannot be reached. */
 export interface AppStore {
   /** Hears of each transaction once. The store offers it again until `record` has returned. */
-  onTransaction(record: (transaction: Transaction) => void): void;
+  onTransaction(record: (transaction: Transaction) => void): () => void;
   /** In the user's currency; null where the store does not offer the product. */
   readPrice(): Promise<string | null>;
   readSubscription(): Promise<Subscription | null>;

@@ -50,7 +50,8 @@ export function createStoreKit(): AppStore {
   return {
     onTransaction(listener) {
       record = listener;
-      purchaseUpdatedListener(settle);
+      const subscription = purchaseUpdatedListener(settle);
+      return () => subscription.remove();
     },
 
     async readPrice() {

@@ -1,0 +1,121 @@
+import { Redirect, useFocusEffect } from 'expo-router';
+import ChartArea from 'lucide-react-native/icons/chart-area';
+import Palette from 'lucide-react-native/icons/palette';
+import Route from 'lucide-react-native/icons/route';
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FREE_ROUTES } from '@/core/entitlement/access';
+import { haptic } from '@/platform/haptics';
+import { canSubscribe, useSubscription } from '@/state/entitlement';
+import { showNotice } from '@/state/notice';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { Page } from '@/ui/Page';
+import { goBack } from '@/ui/PageHeader';
+import { Row } from '@/ui/Row';
+import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
+import { SPACE } from '@/ui/theme';
+import { LEGAL_TEXTS, LegalSheet, type LegalText } from './LegalSheet';
+import { STORE_UNAVAILABLE } from './store-messages';
+import { usePaywall } from './usePaywall';
+
+const BENEFITS = [
+  {
+    icon: Route,
+    label: 'Unlimited routes',
+    detail: `Your whole history, not the latest ${FREE_ROUTES}`,
+  },
+  {
+    icon: Palette,
+    label: 'Slope and Pace colours',
+    detail: 'See where you climbed and where you flew',
+  },
+  {
+    icon: ChartArea,
+    label: 'Advanced elevation profile',
+    detail: 'Coloured by slope, with a cursor on the map',
+  },
+];
+
+export function PaywallScreen() {
+  return canSubscribe ? <Paywall /> : <Redirect href="/" />;
+}
+
+function Paywall() {
+  const { price, busy, outcome, loadPrice, buy, restore } = usePaywall();
+  const [legal, setLegal] = useState<LegalText | null>(null);
+  useReturnOnceSubscribed();
+
+  return (
+    <Page title="Pro" back>
+      <Text variant="hero">
+        Every road{'\n'}
+        <Text variant="hero" tone="accent">
+          you have done
+        </Text>
+      </Text>
+      <View>
+        {BENEFITS.map((benefit) => (
+          <Row key={benefit.label} {...benefit} />
+        ))}
+      </View>
+
+      <View style={styles.offer}>
+        {price === null ? (
+          <Banner problem message={STORE_UNAVAILABLE} action={{ label: 'Retry', run: loadPrice }} />
+        ) : price === undefined ? (
+          <Text tone="muted" style={styles.loading}>
+            Asking the App Store for the price…
+          </Text>
+        ) : (
+          <Text variant="figureLarge">
+            {price}
+            <Text variant="figure" tone="muted" style={styles.period}>
+              {' a year'}
+            </Text>
+          </Text>
+        )}
+        {outcome && <Banner {...outcome} />}
+        <Button label="Buy Pro" disabled={busy || !price} onPress={buy} />
+        <Button kind="secondary" label="Restore" disabled={busy} onPress={restore} />
+        <Text variant="caption" tone="muted">
+          Charged to your Apple Account. Renews automatically each year unless you cancel at least
+          24 hours before the year ends. Manage or cancel at any time in Settings.
+        </Text>
+        <View style={styles.links}>
+          {LEGAL_TEXTS.map((title) => (
+            <Tappable key={title} style={styles.link} onPress={() => setLegal(title)}>
+              <Text variant="label" tone="accent">
+                {title}
+              </Text>
+            </Tappable>
+          ))}
+        </View>
+      </View>
+      {legal && <LegalSheet title={legal} onClose={() => setLegal(null)} />}
+    </Page>
+  );
+}
+
+/** However Pro arrives: bought, restored, or approved while the screen is open. */
+function useReturnOnceSubscribed(): void {
+  const subscribed = useSubscription(({ subscription }) => subscription !== null);
+  useFocusEffect(
+    useCallback(() => {
+      if (!subscribed) return;
+      haptic('success');
+      showNotice({ message: 'Pro is active.' });
+      goBack();
+    }, [subscribed]),
+  );
+}
+
+const styles = StyleSheet.create({
+  offer: { gap: SPACE.m },
+  loading: { paddingVertical: SPACE.s },
+  // A nested line height would replace the figure's on iOS.
+  period: { lineHeight: undefined },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xl },
+  link: { justifyContent: 'center' },
+});
