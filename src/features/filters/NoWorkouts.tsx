@@ -1,22 +1,13 @@
 import FunnelX from 'lucide-react-native/icons/funnel-x';
 import Route from 'lucide-react-native/icons/route';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 import { clearFilters } from '@/state/filters';
 import { useLibrary } from '@/state/library';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { SPACE, useColors } from '@/ui/theme';
 
-/** Says why the shared filters leave nothing: the library is opening, is empty, or has no match. */
+/** Says why the shared filters leave nothing: the library is empty, or has no match. */
 export function NoWorkouts() {
-  const { accent } = useColors();
-  const loading = useLibrary(({ status }) => status === 'loading');
   const empty = useLibrary(({ workouts }) => workouts.length === 0);
-  if (loading) {
-    return (
-      <ActivityIndicator aria-label="Opening your workouts" color={accent} style={styles.wait} />
-    );
-  }
   return empty ? (
     <EmptyState
       icon={Route}
@@ -29,4 +20,3 @@ export function NoWorkouts() {
   );
 }
 
-const styles = StyleSheet.create({ wait: { padding: SPACE.xxl } });
