@@ -5,6 +5,11 @@ import { workoutProxy } from './workout-proxy';
 
 const orUnlimited = (limit: number) => (limit > 0 ? limit : Infinity);
 
+/** A few of the enum's names, by value. */
+export const WorkoutActivityType: Partial<
+  Record<Library.WorkoutActivityType, keyof typeof Library.WorkoutActivityType>
+> = { 46: 'swimming', 47: 'tableTennis', 57: 'yoga' };
+
 export const isHealthDataAvailable: typeof Library.isHealthDataAvailable = () => true;
 
 export const isProtectedDataAvailableAsync: typeof Library.isProtectedDataAvailableAsync =

@@ -10,6 +10,8 @@ export interface HealthActivity {
 
 export interface HealthWorkout extends HealthActivity {
   uuid: string;
+  /** In words, as "table tennis". */
+  activityName: string;
   /** The recording app or watch. */
   source: string;
   indoor: boolean;

@@ -209,9 +209,14 @@ describe('what Health holds', () => {
   });
 
   test('near relatives count, and other sports are reported', async () => {
-    [70, 71, 74, 46].forEach((activityType, i) => saveRide(START + i * DAY, { activityType }));
+    [70, 71, 74, 47].forEach((activityType, i) => saveRide(START + i * DAY, { activityType }));
     const { report } = await phone.import('asked');
     expect(phone.workouts().map(({ type }) => type)).toEqual(['walking', 'running', 'cycling']);
-    expect(report.skipped).toMatchObject([{ source: 'Health: Simulated watch, 2024-05-07' }]);
+    expect(report.skipped).toMatchObject([
+      {
+        source: 'Health: Simulated watch, 2024-05-07',
+        reason: expect.stringContaining('(table tennis)'),
+      },
+    ]);
   });
 });

@@ -1,6 +1,6 @@
 import { errorMessage } from '../error-message';
+import { countAdded } from '../importing/count-added';
 import type { ImportReport } from '../importing/report';
-import { groupRecordings } from '../library/duplicates';
 import { CHECKPOINT_KEY, readCheckpoint } from './checkpoint';
 import { advance, type HealthContext, type HealthImport } from './health-import';
 import { AccessLost, importRoutes } from './import-routes';
@@ -87,9 +87,10 @@ const missingFrom = (run: HealthImport) =>
     .filter((id) => !run.listed.has(id));
 
 function reportOf(run: HealthImport, failure: string | null): ImportReport {
-  const added = groupRecordings(run.library.summaries().values()).filter((group) =>
-    group.every(({ id }) => run.added.has(id)),
-  ).length;
+  const all = [...run.library.summaries()];
+  const before = new Map(all.filter(([id]) => !run.added.has(id)));
+  const read = all.filter(([id]) => run.added.has(id)).map(([, summary]) => summary);
+  const added = countAdded(before, read);
   return {
     added,
     duplicates: run.listed.size - added,

@@ -1,4 +1,5 @@
 import { prepareWorkout } from '../analysis/prepare-workout';
+import { otherSport } from '../formats/refusal';
 import { allocatePoints } from '../route/points';
 import type { PreparedWorkout } from '../workout/summary';
 import { advance, describe, type HealthImport } from './health-import';
@@ -6,7 +7,6 @@ import { recordingsOf, uuidOf } from './recordings';
 
 const BATCH = 50;
 const NO_POINTS = allocatePoints(0);
-const OTHER_SPORT = 'It is not a ride, run, walk or hike.';
 
 /** Step one: stores every new workout, with its route marked as pending, and applies deletions. */
 export async function importWorkouts(run: HealthImport): Promise<void> {
@@ -23,7 +23,10 @@ export async function importWorkouts(run: HealthImport): Promise<void> {
       if (deleted.has(workout.uuid)) continue;
       const recordings = recordingsOf(workout);
       if (recordings.length === 0) {
-        run.skipped.push({ source: describe(workout), reason: OTHER_SPORT });
+        run.skipped.push({
+          source: describe(workout),
+          reason: otherSport(workout.activityName).message,
+        });
       }
       for (const facts of recordings) {
         // A workout never changes in Health, so a stored one is left as it is, route and all.

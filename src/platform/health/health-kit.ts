@@ -3,6 +3,7 @@ import {
   queryWorkoutSamples,
   queryWorkoutSamplesWithAnchor,
   requestAuthorization,
+  WorkoutActivityType,
   type QuantityTypeIdentifier,
   type WorkoutProxyTyped,
 } from '@kingstinct/react-native-healthkit';
@@ -77,6 +78,10 @@ async function readWorkout(proxy: WorkoutProxyTyped): Promise<HealthWorkout> {
   return {
     uuid: workout.uuid,
     activityType: workout.workoutActivityType,
+    activityName: (WorkoutActivityType[workout.workoutActivityType] ?? 'other').replace(
+      /[A-Z]/g,
+      (capital) => ` ${capital.toLowerCase()}`,
+    ),
     source: workout.sourceRevision.source.name,
     start: workout.startDate.getTime(),
     end: workout.endDate.getTime(),
