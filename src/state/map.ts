@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { create } from 'zustand';
 import { limitRoutes } from '@/core/entitlement/access';
 import type { Position } from '@/core/geo/position';
-import type { Viewport } from '@/core/heat/camera';
+import { busiestArea } from '@/core/heat/areas';
+import { fitCamera, NO_INSETS, WORLD, type Viewport } from '@/core/heat/camera';
 import { createColorScale, type ColorScale } from '@/core/heat/colors';
 import { countShown, TIMELINE_STOPS } from '@/core/heat/timeline';
 import { rememberLast } from '@/core/remember-last';
@@ -70,4 +72,18 @@ export function useMapScale(): ColorScale {
     () => createColorScale(workouts, { mode, palette, colorBlindSlope }),
     [workouts, mode, palette, colorBlindSlope],
   );
+}
+
+/** What the Map shows, or would show if it were opened now. */
+export function useMapViewport(): Viewport {
+  const shown = useMap((map) => map.viewport);
+  const saved = usePreferences((preferences) => preferences.camera);
+  const routes = useMapRoutes();
+  const { width, height } = useWindowDimensions();
+  return useMemo(() => {
+    const size = { width, height };
+    return (
+      shown ?? { ...(saved ?? fitCamera(busiestArea(routes) ?? WORLD, size, NO_INSETS)), ...size }
+    );
+  }, [shown, saved, routes, width, height]);
 }

@@ -3,6 +3,7 @@ import type { Bounds, Position } from '../geo/position';
 import type { Box } from './track';
 
 export const MAX_ZOOM = 18;
+export const WORLD: Bounds = [-170, -55, 180, 72];
 
 export interface Camera extends Position {
   zoom: number;
@@ -24,6 +25,8 @@ export interface Insets {
   left: number;
 }
 
+export const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
+
 export const pointsPerWorld = (zoom: number) => WORLD_POINTS * 2 ** zoom;
 
 export function boxOf([west, south, east, north]: Bounds): Box {
@@ -38,7 +41,7 @@ export function viewBox({ lat, lon, zoom, width, height }: Viewport, margin = 0)
 }
 
 /** The closest camera that shows the bounds in the middle of what the insets leave free. */
-export function fitCamera(bounds: Bounds, size: Size, insets: Insets, maxZoom: number): Camera {
+export function fitCamera(bounds: Bounds, size: Size, insets: Insets, maxZoom = 16): Camera {
   const [left, top, right, bottom] = boxOf(bounds);
   const freeWidth = Math.max(size.width / 4, size.width - insets.left - insets.right);
   const freeHeight = Math.max(size.height / 4, size.height - insets.top - insets.bottom);
@@ -48,4 +51,11 @@ export function fitCamera(bounds: Bounds, size: Size, insets: Insets, maxZoom: n
   const x = (left + right + (insets.right - insets.left) / scale) / 2;
   const y = (top + bottom + (insets.bottom - insets.top) / scale) / 2;
   return { lat: latitudeOf(y), lon: longitudeOf(x - Math.floor(x)), zoom };
+}
+
+/** Whether the two show the same, to within a point. */
+export function isSameCamera(a: Camera, b: Camera): boolean {
+  const across = mercatorX(a.lon) - mercatorX(b.lon);
+  const apart = Math.hypot(across - Math.round(across), mercatorY(a.lat) - mercatorY(b.lat));
+  return Math.abs(a.zoom - b.zoom) < 0.01 && apart * pointsPerWorld(a.zoom) < 1;
 }

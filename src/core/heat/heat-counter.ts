@@ -1,9 +1,10 @@
+import { sliceLine } from '../privacy/clip';
 import type { Sport } from '../workout/sport';
 import { pointsPerWorld } from './camera';
 import { CellMeans } from './cell-means';
 import { bandColors, bandPosition, NEUTRAL_COLOR, scaleRange, type ColorScale } from './colors';
 import { Grid, vertexAt, type Emit } from './grid';
-import { cutLine, type Line } from './lines';
+import type { Line } from './lines';
 import { PassCounts } from './pass-counts';
 import { heatSteps, type Stroke } from './steps';
 import type { Box, TrackLine } from './track';
@@ -60,7 +61,7 @@ export class HeatCounter {
       (index: number): Emit =>
       (from, to, level) => {
         const ends = traces[index];
-        const part = cutLine(lines[index], vertexAt(ends, from), vertexAt(ends, to));
+        const part = sliceLine(lines[index], vertexAt(ends, from), vertexAt(ends, to));
         pieces.push(this.piece(part, level));
       };
 

@@ -1,12 +1,13 @@
 import { mercatorX, mercatorY, metresPerUnit } from '../geo/mercator';
 import type { Position } from '../geo/position';
 import type { Store } from '../library/store';
-import type { Circle } from '../privacy/clip';
+import { createHide } from '../privacy/hide';
+import type { Privacy } from '../privacy/zones';
 import { pointsPerWorld, type Viewport } from './camera';
 import { heatColor, type ColorScale } from './colors';
 import { coverageFor, covers, type Coverage } from './coverage';
 import { HeatCounter, type Piece } from './heat-counter';
-import { cutSpans, spansOutsideBox } from './lines';
+import { outsideBox } from './lines';
 import { nearestPoint } from './nearest';
 import { Picture } from './picture';
 import { countShown, stopOf } from './timeline';
@@ -19,7 +20,8 @@ export interface Scene {
   routes: HeatRoute[];
   scale: ColorScale;
   lineWidth: number;
-  hidden: Circle[];
+  /** Null shows everything. */
+  privacy: Privacy | null;
 }
 
 export interface HeatHost {
@@ -95,7 +97,7 @@ export class HeatEngine {
       const { pieces, zoom: ringZoom } = ring;
       await this.inSlices([...pieces], outdated, ([route, own]) => {
         const outside = own.flatMap((piece) =>
-          cutSpans({ ...piece, value: [] }, spansOutsideBox(piece, hole)).map((part) => ({
+          outsideBox(piece, hole).map((part) => ({
             ...piece,
             ...part,
           })),
@@ -125,7 +127,7 @@ export class HeatEngine {
         1 - age / 10,
       );
       const width = scene.lineWidth * (1.5 - age / 4);
-      const lines = this.shelf.lines(route, { ...coverage, hidden: scene.hidden });
+      const lines = this.shelf.lines(route, { ...coverage, hide: hiderOf(scene) });
       const pieces = lines.map((line) => ({ ...line, layer: 0, color, width }));
       picture.add(pieces, stamp(scene, route), coverage.zoom);
     });
@@ -134,7 +136,8 @@ export class HeatEngine {
 
   /** Ids, in start order, of the routes that use the road nearest a tap, up to a timeline stop. */
   async routesAt({ lat, lon }: Position, zoom: number, stop: number): Promise<string[]> {
-    const { routes, hidden } = this.currentScene();
+    const { routes } = this.currentScene();
+    const hide = hiderOf(this.currentScene());
     const [x, y] = [mercatorX(lon), mercatorY(lat)];
     const reach = TAP_POINTS / pointsPerWorld(zoom);
     const road = Math.max(
@@ -142,13 +145,15 @@ export class HeatEngine {
       SAME_ROAD.metres / metresPerUnit(lat),
     );
     const box: Box = [x - reach - road, y - reach - road, x + reach + road, y + reach + road];
-    const near = routes.slice(0, countShown(routes, stop)).filter((route) => touches(box, route));
+    const near = routes
+      .slice(0, countShown(routes, stop))
+      .filter((route) => touches(box, route.box));
     await this.shelf.load(near);
 
     const candidates = new Map<string, ReturnType<TrackShelf['lines']>>();
     let tapped = { x, y, distance: Infinity };
     await this.inSlices(near, never, (route) => {
-      const lines = this.shelf.lines(route, { box, zoom, hidden });
+      const lines = this.shelf.lines(route, { box, zoom, hide });
       const nearest = nearestPoint(lines, x, y);
       if (nearest.distance < tapped.distance) tapped = nearest;
       candidates.set(route.id, lines);
@@ -160,15 +165,16 @@ export class HeatEngine {
   }
 
   private async count(
-    { routes, scale, lineWidth, hidden }: Scene,
+    scene: Scene,
     { box, zoom }: Coverage,
     onPieces: (route: HeatRoute, pieces: Piece[]) => void,
     stopped = never,
   ): Promise<void> {
-    const inBox = routes.filter((route) => touches(box, route));
+    const { routes, scale, lineWidth } = scene;
+    const inBox = routes.filter((route) => touches(box, route.box));
     await this.shelf.load(inBox);
     const counter = new HeatCounter({ box, zoom, lineWidth, scale, routes: routes.length });
-    const sight = { box, zoom, mode: scale.mode, hidden };
+    const sight = { box, zoom, mode: scale.mode, hide: hiderOf(scene) };
     await this.inSlices(inBox, stopped, (route) => {
       const pieces = counter.add(this.shelf.lines(route, sight), route.sport);
       if (pieces.length > 0) onPieces(route, pieces);
@@ -198,6 +204,8 @@ export class HeatEngine {
     return this.scene;
   }
 }
+
+const hiderOf = ({ privacy }: Scene) => privacy && createHide(privacy);
 
 const never = () => false;
 

@@ -1,6 +1,7 @@
 import { quantityText, SPORT_NAMES, type Format } from '../library/format';
 import { SPORTS } from '../workout/sport';
 import { bandColors, SLOPE_RANGE, type ColorScale } from './colors';
+import type { Stroke } from './steps';
 
 export interface LegendRow {
   /** Names the sport where each has a scale of its own. */
@@ -20,6 +21,15 @@ const ends = (low: string, high: string) => [
   { at: 0, label: low },
   { at: 1, label: high },
 ];
+
+export function heatLegend(steps: Stroke[], format: Format): LegendData {
+  const ticks = ends('1 time', `${format.count(2 ** (steps.length - 1))}+ times`);
+  return {
+    colors: steps.map(({ color }) => color),
+    rows: [{ name: null, ticks }],
+    hasUnknown: false,
+  };
+}
 
 /** The legend of slope, elevation or pace. */
 export function scaleLegend(scale: ColorScale, format: Format): LegendData {

@@ -1,31 +1,13 @@
 import { latitudeOf, longitudeOf } from '../geo/mercator';
-import { valueAt } from '../privacy/clip';
+import { sliceLine } from '../privacy/clip';
 import type { Box, TrackLine } from './track';
 
 export type Line = Pick<TrackLine, 'x' | 'y'>;
 
-/** The part between two fractional vertex indexes. */
-export function cutLine({ x, y, value }: TrackLine, from: number, to: number): TrackLine {
-  const [first, last] = [Math.floor(from) + 1, Math.ceil(to)];
-  const cut = (column: number[]) => {
-    const part = column.slice(first - 1, last + 1);
-    part[0] = valueAt(column, from);
-    part[last - first + 1] = valueAt(column, to);
-    return part;
-  };
-  return { x: cut(x), y: cut(y), value: value.slice(first - 1, last + 1) };
-}
-
-/** `spans` holds pairs of fractional vertex indexes. */
-export function cutSpans(line: TrackLine, spans: number[]): TrackLine[] {
+/** The parts of a line that are outside the box. */
+export function outsideBox({ x, y }: Line, [left, top, right, bottom]: Box): Line[] {
+  const line = { x, y, value: [] };
   const parts = [];
-  for (let i = 0; i < spans.length; i += 2) parts.push(cutLine(line, spans[i], spans[i + 1]));
-  return parts;
-}
-
-/** The parts of a line that are outside the box, as pairs of fractional vertex indexes. */
-export function spansOutsideBox({ x, y }: Line, [left, top, right, bottom]: Box): number[] {
-  const spans = [];
   let reached = 0;
   for (let i = 0; i < x.length - 1; i++) {
     const atLeft = (left - x[i]) / (x[i + 1] - x[i]);
@@ -35,11 +17,11 @@ export function spansOutsideBox({ x, y }: Line, [left, top, right, bottom]: Box)
     const enter = Math.max(0, Math.min(atLeft, atRight), Math.min(atTop, atBottom));
     const leave = Math.min(1, Math.max(atLeft, atRight), Math.max(atTop, atBottom));
     if (!(enter < leave)) continue;
-    if (i + enter > reached) spans.push(reached, i + enter);
+    if (i + enter > reached) parts.push(sliceLine(line, reached, i + enter));
     reached = i + leave;
   }
-  if (reached < x.length - 1) spans.push(reached, x.length - 1);
-  return spans;
+  if (reached < x.length - 1) parts.push(sliceLine(line, reached, x.length - 1));
+  return parts;
 }
 
 /** GeoJSON positions, with no more digits than this zoom can show. */

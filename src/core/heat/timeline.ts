@@ -15,7 +15,7 @@ export function timeAt(routes: Dated, stop: number): number {
 export function stopOf(routes: Dated, start: number): number {
   const first = routes[0].start;
   const span = routes[routes.length - 1].start - first;
-  return span > 0 ? Math.ceil(((start - first) * TIMELINE_STOPS) / span) : 0;
+  return span > 0 ? Math.max(0, Math.ceil(((start - first) * TIMELINE_STOPS) / span)) : 0;
 }
 
 /** How many of `workouts`, in start order, are shown at a stop. The last stop shows them all. */

@@ -1,8 +1,7 @@
 import type { ColorMode } from '../library/preferences';
 import type { Store } from '../library/store';
-import { spansOutside, type Circle } from '../privacy/clip';
+import type { Hide } from '../privacy/hide';
 import type { Sport } from '../workout/sport';
-import { cutSpans } from './lines';
 import { decodeTrack, type Box, type TrackLine } from './track';
 
 /** What drawing needs to know of a workout besides its track. */
@@ -19,19 +18,16 @@ export interface Sight {
   box: Box;
   zoom: number;
   mode?: ColorMode;
-  /** Nothing inside these is shown. */
-  hidden: Circle[];
+  hide: Hide | null;
 }
 
 const READ_BATCH = 500;
 
 /** Whole turns of the world that bring a route to the box's side of the antimeridian. */
-const turnsTo = (box: Box, route: HeatRoute) =>
-  Math.round((box[0] + box[2] - route.box[0] - route.box[2]) / 2);
+const turnsTo = (box: Box, own: Box) => Math.round((box[0] + box[2] - own[0] - own[2]) / 2);
 
-export function touches(box: Box, route: HeatRoute): boolean {
-  const own = route.box;
-  const turns = turnsTo(box, route);
+export function touches(box: Box, own: Box): boolean {
+  const turns = turnsTo(box, own);
   return (
     own[0] + turns <= box[2] && own[2] + turns >= box[0] && own[1] <= box[3] && own[3] >= box[1]
   );
@@ -53,25 +49,22 @@ export class TrackShelf {
   }
 
   /** The lines of a loaded route that are in sight. A damaged track has none. */
-  lines(route: HeatRoute, { box, zoom, mode, hidden }: Sight): TrackLine[] {
+  lines(route: HeatRoute, { box, zoom, mode, hide }: Sight): TrackLine[] {
     const bytes = this.tracks.get(route.id)?.bytes;
     if (!bytes) return [];
-    const turns = turnsTo(box, route);
+    const turns = turnsTo(box, route.box);
     let lines: TrackLine[];
     try {
-      lines = decodeTrack(bytes, {
-        zoom,
-        mode,
-        box: [box[0] - turns, box[1], box[2] - turns, box[3]],
-      });
+      // Hiding measures from a route's ends, so it needs the whole of it.
+      lines = hide
+        ? hide(decodeTrack(bytes, { zoom, mode }), route.start)
+        : decodeTrack(bytes, { zoom, mode, box: [box[0] - turns, box[1], box[2] - turns, box[3]] });
     } catch (error) {
       if (error instanceof RangeError) return [];
       throw error;
     }
-    if (turns !== 0) for (const line of lines) line.x = line.x.map((x) => x + turns);
-    if (hidden.length === 0) return lines;
-    return lines.flatMap((line) =>
-      cutSpans(line, spansOutside(line.x, line.y, 0, line.x.length, hidden)),
-    );
+    return turns === 0
+      ? lines
+      : lines.map((line) => ({ ...line, x: line.x.map((x) => x + turns) }));
   }
 }

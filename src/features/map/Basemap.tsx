@@ -1,8 +1,16 @@
 import MapIcon from 'lucide-react-native/icons/map';
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Bounds } from '@/core/geo/position';
-import { fitCamera, type Camera, type Insets, type Size, type Viewport } from '@/core/heat/camera';
+import {
+  fitCamera,
+  isSameCamera,
+  NO_INSETS,
+  type Camera,
+  type Insets,
+  type Size,
+  type Viewport,
+} from '@/core/heat/camera';
 import { MapView } from '@/platform/map-view';
 import type { MapViewProps } from '@/platform/map-view/types';
 import { useBasemapStyle, useMapCredit } from '@/state/basemap';
@@ -11,9 +19,6 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Text } from '@/ui/Text';
 import { AlwaysDark, DARK, MAP_PANEL, SPACE } from '@/ui/theme';
-
-const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
-const FIT_MAX_ZOOM = 16;
 
 export type CameraTarget = (Camera | { bounds: Bounds; maxZoom?: number }) & {
   animated?: boolean;
@@ -28,7 +33,8 @@ interface Props extends Pick<MapViewProps, Shared> {
   target: CameraTarget;
   /** What floats over the map's edges: bounds are fitted, and the credit is shown, inside them. */
   insets?: Insets;
-  onViewportSettled?(viewport: Viewport): void;
+  /** `moved` says that the map is somewhere else than the target put it. */
+  onViewportSettled?(viewport: Viewport, moved: boolean): void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -45,6 +51,17 @@ export function Basemap({ target, insets = NO_INSETS, onViewportSettled, style, 
     // eslint-disable-next-line react-hooks/exhaustive-deps -- A resize must not undo the user's panning.
     [JSON.stringify(target), size === null],
   );
+
+  const settled = useRef<Camera | null>(null);
+  const settle = ({ lat, lon, zoom }: Camera) => {
+    if (!size || !camera) return;
+    settled.current = { lat, lon, zoom };
+    onViewportSettled?.({ lat, lon, zoom, ...size }, !isSameCamera(settled.current, camera));
+  };
+  // Said ahead of the map, so that what it will show is prepared while it loads or flies.
+  const announce = useEffectEvent((at: Camera | null) => at && settle(at));
+  useEffect(() => void announce(camera), [camera]);
+  useEffect(() => void announce(settled.current), [size]);
 
   return (
     <View
@@ -69,7 +86,7 @@ export function Basemap({ target, insets = NO_INSETS, onViewportSettled, style, 
               mapStyle={mapStyle}
               brightness={brightness}
               camera={camera}
-              onCameraSettled={(settled) => onViewportSettled?.({ ...settled, ...size })}
+              onCameraSettled={settle}
               onFailure={setFailure}
             />
           )
@@ -92,7 +109,7 @@ function resolve(target: CameraTarget, size: Size, insets: Insets): MapViewProps
     bottom: insets.bottom + SPACE.xl,
     left: insets.left + SPACE.xl,
   };
-  const { bounds, maxZoom = FIT_MAX_ZOOM, animated } = target;
+  const { bounds, maxZoom, animated } = target;
   return { ...fitCamera(bounds, size, padded, maxZoom), animated };
 }
 

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
+import { useEffect, useRef } from 'react';
 import { COLOR_MODES, type ColorMode } from '@/core/library/preferences';
 import { useAccess, useColorMode } from '@/state/entitlement';
 import { setPreferences } from '@/state/preferences';
@@ -20,10 +21,19 @@ export function ColorModePicker() {
     label: NAMES[value],
     ...(!colorModes.includes(value) && { icon: Lock, spoken: `${NAMES[value]}, needs Pro` }),
   }));
+  // The locked mode that led to the paywall is showing when the user comes back with Pro.
+  const wanted = useRef<ColorMode | null>(null);
+  useEffect(() => {
+    if (wanted.current === null || !colorModes.includes(wanted.current)) return;
+    setPreferences({ colorMode: wanted.current });
+    wanted.current = null;
+  }, [colorModes]);
+
   const choose = (colorMode: ColorMode) => {
-    // Saved even when locked, so that it is showing when the user comes back as a subscriber.
-    setPreferences({ colorMode });
-    if (!colorModes.includes(colorMode)) router.push('/paywall');
+    const locked = !colorModes.includes(colorMode);
+    wanted.current = locked ? colorMode : null;
+    if (locked) router.push('/paywall');
+    else setPreferences({ colorMode });
   };
   return <Segmented label="Colour" options={options} value={useColorMode()} onChange={choose} />;
 }

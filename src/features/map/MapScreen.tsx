@@ -1,5 +1,148 @@
-import { Page } from '@/ui/Page';
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FilterBar } from '@/features/filters/FilterBar';
+import { NoWorkouts } from '@/features/filters/NoWorkouts';
+import { FreeLimitBanner } from '@/features/paywall/FreeLimitBanner';
+import { useImport } from '@/state/importing';
+import { useLibrary } from '@/state/library';
+import { useMapRoutes } from '@/state/map';
+import { DARK, MAP_PANEL, READING_WIDTH, SPACE } from '@/ui/theme';
+import { ColorModePicker } from './ColorModePicker';
+import { ExplorerFigures } from './ExplorerFigures';
+import { HeatMap } from './HeatMap';
+import { MapLegend } from './MapLegend';
+import { MapNotice } from './MapNotice';
+import { MapTools } from './MapTools';
+import { ScaleBar } from './ScaleBar';
+import { Timeline } from './Timeline';
+import { useMapCamera } from './useMapCamera';
 
-export function MapScreen() {
-  return <Page title="Map">{null}</Page>;
+/** The controls' usual heights, for a camera that is aimed before they have been laid out. */
+const USUAL_HEIGHTS = { top: 96, bottom: 126 };
+
+/** `covered` says that another tab hides the map. */
+export function MapScreen({ covered = false }: { covered?: boolean }) {
+  const active = useIsFocused() && !covered;
+  const safe = useSafeAreaInsets();
+  const routes = useMapRoutes();
+  const camera = useMapCamera(active);
+  const importing = useImport((state) => state.progress !== null);
+  const hasWorkouts = useLibrary(({ workouts }) => workouts.length > 0);
+  const empty = useLibrary(({ status }) => status === 'ready') && !hasWorkouts && !importing;
+  const [top, setTop] = useState(safe.top + USUAL_HEIGHTS.top);
+  const [bottom, setBottom] = useState(USUAL_HEIGHTS.bottom);
+
+  return (
+    <View style={styles.screen}>
+      <View
+        style={[styles.edge, { paddingTop: safe.top + SPACE.s }]}
+        onLayout={({ nativeEvent }) => hasWorkouts && setTop(nativeEvent.layout.height || top)}
+      >
+        {hasWorkouts && (
+          <View style={styles.choices}>
+            <FilterBar style={styles.filters} />
+            <View style={styles.modes}>
+              <ColorModePicker />
+            </View>
+          </View>
+        )}
+        <View style={styles.notices}>
+          <FreeLimitBanner />
+          <MapNotice showEverything={camera.showEverything} />
+        </View>
+      </View>
+
+      {empty && (
+        <ScrollView style={styles.empty}>
+          <NoWorkouts />
+        </ScrollView>
+      )}
+
+      <View style={styles.map}>
+        <HeatMap active={active} camera={camera} insets={{ top, bottom, left: 0, right: 0 }} />
+      </View>
+
+      {routes.length > 0 && (
+        <View
+          style={[styles.edge, styles.bottom]}
+          onLayout={({ nativeEvent }) => setBottom(nativeEvent.layout.height || bottom)}
+        >
+          <View style={styles.scale}>
+            <ScaleBar />
+          </View>
+          <View style={styles.aboveTimeline}>
+            <MapLegend style={styles.legend} />
+            <View style={styles.tools}>
+              <MapTools camera={camera} />
+            </View>
+          </View>
+          <View style={styles.timeline}>
+            <ExplorerFigures />
+            <Timeline routes={routes} active={active} />
+          </View>
+        </View>
+      )}
+    </View>
+  );
 }
+
+const panel = { backgroundColor: MAP_PANEL };
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: DARK.ground },
+  map: { position: 'absolute', inset: 0 },
+  edge: { zIndex: 1, gap: SPACE.xs, paddingHorizontal: SPACE.s, pointerEvents: 'box-none' },
+  choices: {
+    ...panel,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 760,
+  },
+  filters: { flexGrow: 1, flexShrink: 1, flexBasis: 380 },
+  modes: { flexGrow: 1, flexShrink: 1, flexBasis: 340 },
+  notices: {
+    gap: SPACE.xs,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: READING_WIDTH,
+    pointerEvents: 'box-none',
+  },
+  empty: {
+    ...panel,
+    zIndex: 1,
+    flexGrow: 0,
+    alignSelf: 'center',
+    width: '92%',
+    maxWidth: 420,
+    marginVertical: 'auto',
+  },
+  bottom: { marginTop: 'auto', paddingBottom: SPACE.s },
+  scale: {
+    position: 'absolute',
+    bottom: '100%',
+    left: SPACE.s,
+    paddingBottom: SPACE.xs,
+    pointerEvents: 'none',
+  },
+  aboveTimeline: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: SPACE.xs,
+    pointerEvents: 'box-none',
+  },
+  legend: {
+    ...panel,
+    flexShrink: 1,
+    width: 180,
+    paddingHorizontal: SPACE.m,
+    paddingTop: SPACE.s,
+    paddingBottom: SPACE.xs,
+  },
+  tools: { ...panel, flexDirection: 'row' },
+  timeline: panel,
+});

@@ -4,11 +4,11 @@ import { Picture } from '@/core/heat/picture';
 import { storageDirectory } from '../../../modules/route-heatmap';
 import { yieldToUi } from '../background';
 import { openStore } from '../storage';
-import type { Heat } from './types';
+import type { OpenHeat } from './types';
 
 let written = 0;
 
-export function openHeat(): Heat {
+export const openHeat: OpenHeat = () => {
   const folder = new Directory(storageDirectory(), 'heat');
   const removeFolder = () => {
     if (folder.exists) folder.delete();
@@ -29,8 +29,7 @@ export function openHeat(): Heat {
       publish,
       withdraw: (url) => new File(url).delete(),
     }),
-    death: new Promise(() => {}),
     emptyUrl: publish(new Picture().toText()),
     close: removeFolder,
   };
-}
+};

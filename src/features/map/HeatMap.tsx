@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { errorMessage } from '@/core/error-message';
+import type { Position } from '@/core/geo/position';
+import type { Insets } from '@/core/heat/camera';
+import { openWorkout } from '@/features/workouts/open-workout';
+import { useMap, useMapRoutes } from '@/state/map';
+import { routesAt } from '@/state/map-heat';
+import { showNotice } from '@/state/notice';
+import { Basemap } from './Basemap';
+import { PassesSheet } from './PassesSheet';
+import { useHeatSources } from './useHeatSources';
+import type { MapCamera } from './useMapCamera';
+import { useRecordPins } from './useRecordPins';
+import { useScene } from './useScene';
+
+interface Props {
+  /** False while another screen covers the map. */
+  active: boolean;
+  camera: MapCamera;
+  insets: Insets;
+}
+
+/** The map itself: heat, explorer tiles and record pins, and what a tap on them does. */
+export function HeatMap({ active, camera, insets }: Props) {
+  const routes = useMapRoutes();
+  const scene = useScene();
+  const { sources, busy } = useHeatSources(scene, active);
+  const markers = useRecordPins(scene);
+  const [tapped, setTapped] = useState<Set<string> | null>(null);
+
+  const press = async (position: Position) => {
+    const { viewport, stop } = useMap.getState();
+    if (!viewport) return;
+    try {
+      const ids = await routesAt(position, viewport.zoom, stop);
+      const only = ids.length === 1 && routes.find(({ id }) => id === ids[0]);
+      if (only) openWorkout(only);
+      else if (ids.length > 1) setTapped(new Set(ids));
+    } catch (error) {
+      showNotice({
+        message: `The routes could not be read. ${errorMessage(error)}`,
+        problem: true,
+      });
+    }
+  };
+
+  return (
+    <>
+      {camera.target && (
+        <Basemap
+          label="Heatmap"
+          target={camera.target}
+          insets={insets}
+          sources={sources}
+          markers={markers}
+          busy={busy}
+          onPress={press}
+          onViewportSettled={camera.onViewportSettled}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {tapped && <PassesSheet ids={tapped} onClose={() => setTapped(null)} />}
+    </>
+  );
+}

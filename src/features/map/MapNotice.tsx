@@ -1,0 +1,38 @@
+import { useMemo } from 'react';
+import { boxOf, viewBox } from '@/core/heat/camera';
+import { touches } from '@/core/heat/track-shelf';
+import { clearFilters, useFilteredWorkouts } from '@/state/filters';
+import { useImport } from '@/state/importing';
+import { useLibrary } from '@/state/library';
+import { useMap, useMapRoutes } from '@/state/map';
+import { restartHeat, useHeat } from '@/state/map-heat';
+import { Banner } from '@/ui/Banner';
+
+/** Says why the map shows no routes, and what to do about it. */
+export function MapNotice({ showEverything }: { showEverything(): void }) {
+  const failure = useHeat((heat) => heat.failure);
+  const importing = useImport((state) => state.progress !== null);
+  const library = useLibrary((state) => state.workouts);
+  const filtered = useFilteredWorkouts();
+  const routes = useMapRoutes();
+  const viewport = useMap((map) => map.viewport);
+  const anyInView = useMemo(() => {
+    const box = viewport && viewBox(viewport);
+    return !box || routes.some(({ route }) => route && touches(box, boxOf(route.bounds)));
+  }, [routes, viewport]);
+
+  if (failure !== null) {
+    const message = `The heatmap could not be drawn. ${failure} Your workouts are safe.`;
+    return <Banner problem message={message} action={{ label: 'Try again', run: restartHeat }} />;
+  }
+  if (importing || library.length === 0) return null;
+  if (routes.length === 0 && filtered.length < library.length) {
+    const action = { label: 'Clear filters', run: clearFilters };
+    return <Banner message="No routes match these filters." action={action} />;
+  }
+  if (routes.length === 0) {
+    return <Banner message="None of these workouts has a GPS route. Find them under Workouts." />;
+  }
+  if (anyInView) return null;
+  return <Banner message="No routes here." action={{ label: 'Show them', run: showEverything }} />;
+}

@@ -1,0 +1,60 @@
+import { router, type Href } from 'expo-router';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Grid from 'lucide-react-native/icons/grid-3x3';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import Scan from 'lucide-react-native/icons/scan';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { setPreferences, usePreferences } from '@/state/preferences';
+import { IconButton } from '@/ui/IconButton';
+import { Row } from '@/ui/Row';
+import { Sheet } from '@/ui/Sheet';
+import { useWide } from '@/ui/theme';
+import type { MapCamera } from './useMapCamera';
+
+export function MapTools({ camera }: { camera: MapCamera }) {
+  const explorerTiles = usePreferences((preferences) => preferences.explorerTiles);
+  const [sharing, setSharing] = useState(false);
+  const open = (screen: Href) => {
+    setSharing(false);
+    router.push(screen);
+  };
+  return (
+    <>
+      {useWide() && (
+        <>
+          <IconButton icon={Minus} label="Zoom out" onPress={() => camera.zoomBy(-1)} />
+          <IconButton icon={Plus} label="Zoom in" onPress={() => camera.zoomBy(1)} />
+        </>
+      )}
+      <IconButton icon={Scan} label="Show everything" onPress={camera.showEverything} />
+      <IconButton
+        icon={Grid}
+        label="Explorer tiles"
+        role="switch"
+        aria-checked={explorerTiles}
+        tone={explorerTiles ? 'accent' : 'text'}
+        onPress={() => setPreferences({ explorerTiles: !explorerTiles })}
+      />
+      <IconButton icon={Share} label="Share" onPress={() => setSharing(true)} />
+      {sharing && (
+        <Sheet title="Share" onClose={() => setSharing(false)}>
+          <Row
+            icon={Clapperboard}
+            label="Create Video"
+            detail="A 15-second flyover of the routes on the map"
+            onPress={() => open('/video')}
+          />
+          <Row
+            icon={ImageIcon}
+            label="Poster"
+            detail="This view as a picture, with a title and totals"
+            onPress={() => open('/poster')}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { WorkoutRow } from '@/features/workouts/WorkoutRow';
+import { useMapRoutes } from '@/state/map';
+import { useFormat } from '@/state/preferences';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+import { SPACE } from '@/ui/theme';
+
+const ROW_HEIGHT = 66;
+
+/** The workouts that used one road, newest first. */
+export function PassesSheet({ ids, onClose }: { ids: ReadonlySet<string>; onClose(): void }) {
+  const format = useFormat();
+  const routes = useMapRoutes();
+  const workouts = useMemo(() => routes.filter(({ id }) => ids.has(id)).reverse(), [routes, ids]);
+  const height = Math.min(useWindowDimensions().height / 2, workouts.length * ROW_HEIGHT);
+  if (workouts.length === 0) return null;
+
+  const [last, first] = [workouts[0], workouts[workouts.length - 1]];
+  return (
+    <Sheet title={`${format.count(workouts.length)} times`} scroll={false} onClose={onClose}>
+      <Text tone="muted" variant="label" style={styles.dates}>
+        First {format.date(first.start)}, last {format.date(last.start)}
+      </Text>
+      <View style={{ height }}>
+        <FlashList
+          data={workouts}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <WorkoutRow workout={item} onOpen={onClose} />}
+          contentContainerStyle={styles.list}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  dates: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.s },
+  list: { paddingLeft: SPACE.l, paddingRight: SPACE.xs },
+});

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { scaleBar } from '@/core/heat/scale-bar';
+import { useMap } from '@/state/map';
+import { useFormat } from '@/state/preferences';
+import { Text } from '@/ui/Text';
+import { DARK, SPACE } from '@/ui/theme';
+
+const MAX_POINTS = 90;
+
+export function ScaleBar() {
+  const viewport = useMap((map) => map.viewport);
+  const format = useFormat();
+  if (!viewport) return null;
+  const { label, points } = scaleBar(viewport, MAX_POINTS, format);
+  return (
+    <View accessible role="img" aria-label={`Scale: ${label}`} style={styles.scale}>
+      <View style={[styles.bar, { width: points }]} />
+      <Text variant="tiny" tone="muted" maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scale: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, pointerEvents: 'none' },
+  bar: { height: 5, borderWidth: 1, borderTopWidth: 0, borderColor: DARK.muted },
+});

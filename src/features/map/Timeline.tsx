@@ -1,0 +1,81 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { countShown, timeAt, TIMELINE_STOPS } from '@/core/heat/timeline';
+import type { Workout } from '@/core/workout/workout';
+import { useMap } from '@/state/map';
+import { useFormat } from '@/state/preferences';
+import { Figure } from '@/ui/Figure';
+import { IconButton } from '@/ui/IconButton';
+import { Slider } from '@/ui/Slider';
+import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
+import { SPACE } from '@/ui/theme';
+import { usePlayback } from './usePlayback';
+
+/** `routes` is not empty. */
+export function Timeline({ routes, active }: { routes: Workout[]; active: boolean }) {
+  const format = useFormat();
+  const stop = useMap((map) => map.stop);
+  const { playing, speed, nextSpeed, toggle } = usePlayback(active);
+  const runningM = useMemo(() => {
+    let sum = 0;
+    return routes.map(({ distanceM }) => (sum += distanceM));
+  }, [routes]);
+
+  const shown = countShown(routes, stop);
+  const date = format.date(timeAt(routes, stop));
+  const count = { value: format.count(shown), unit: shown === 1 ? 'route' : 'routes' };
+  return (
+    <View>
+      <View testID="timeline-totals" style={styles.totals}>
+        <Text variant="heading" style={styles.date}>
+          {date}
+        </Text>
+        <Figure variant="figureSmall" quantity={count} />
+        <Figure variant="figureSmall" quantity={format.distance(runningM[shown - 1])} />
+      </View>
+      <View style={styles.controls}>
+        <IconButton
+          filled
+          tone="accent"
+          icon={playing ? Pause : Play}
+          label={playing ? 'Pause' : 'Play'}
+          onPress={toggle}
+        />
+        <Slider
+          label="Timeline"
+          value={stop}
+          valueText={`${date}, ${count.value} ${count.unit}`}
+          min={0}
+          max={TIMELINE_STOPS}
+          step={1}
+          onChange={(to) =>
+            useMap.setState(({ motion }) => ({ stop: to, motion: playing ? 'still' : motion }))
+          }
+          onDragging={(held) => useMap.setState({ motion: held ? 'dragging' : 'still' })}
+          style={styles.slider}
+        />
+        <Tappable aria-label={`Speed: ${speed}×`} onPress={nextSpeed} style={styles.speed}>
+          <Text variant="figureSmall">{speed}×</Text>
+        </Tappable>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACE.m,
+    paddingHorizontal: SPACE.m,
+    paddingTop: SPACE.s,
+  },
+  date: { flexGrow: 1 },
+  controls: { flexDirection: 'row', alignItems: 'center', marginTop: -SPACE.xs },
+  slider: { flex: 1 },
+  speed: { alignItems: 'center', justifyContent: 'center' },
+});
