@@ -1,0 +1,37 @@
+import { prepareInSteps } from '../analysis/prepare-workout';
+import type { ImportContext, ImportReport } from '../importing/report';
+import type { Change } from '../library/store';
+import { finishSteps } from '../time-slices';
+import type { PreparedWorkout } from '../workout/summary';
+import type { History } from './history';
+
+interface Context extends ImportContext {
+  commit(change: Change): Promise<void>;
+  /** Awaited often, so that the screen stays responsive. */
+  pause(): Promise<void>;
+}
+
+/** The first batches are small, so that the map fills at once. */
+const BATCH = { first: 10, largest: 80 };
+
+export async function importHistory(history: History, context: Context): Promise<ImportReport> {
+  const { signal, onProgress, commit, pause } = context;
+  const importedAt = Date.now();
+  let [workouts, routes] = [0, 0];
+  while (workouts < history.length && !signal.aborted) {
+    const size = Math.min(BATCH.first + workouts, BATCH.largest, history.length - workouts);
+    const batch: PreparedWorkout[] = [];
+    while (batch.length < size && !signal.aborted) {
+      // Newest first, so that this week and this month are not empty while the rest arrives.
+      const index = history.length - 1 - workouts - batch.length;
+      const recording = await finishSteps(history.inSteps(index), pause);
+      batch.push(await finishSteps(prepareInSteps(recording, { importedAt }), pause));
+    }
+    await commit({ put: batch });
+    workouts += batch.length;
+    routes += batch.filter(({ summary }) => summary.route).length;
+    onProgress({ workouts, routes, fraction: workouts / history.length });
+  }
+  const cancelled = workouts < history.length;
+  return { added: workouts, duplicates: 0, skipped: [], partial: [], cancelled, failure: null };
+}
