@@ -3,25 +3,79 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 import { mapCredit, type StoredStreetMap } from '@/core/basemap/street-map';
 import { basemapStyle } from '@/core/basemap/style';
-import { locateBundled } from '@/platform/basemap';
+import { errorMessage } from '@/core/error-message';
+import { onceUnlessFailed } from '@/core/once';
+import { createSerialQueue } from '@/core/serial-queue';
+import { locateBundled, shelf } from '@/platform/basemap';
+import type { PickedFile } from '@/platform/files/types';
+import { showNotice } from './notice';
 
-const useBasemap = create<{ style: StyleSpecification | null; streetMaps: StoredStreetMap[] }>(
-  () => ({ style: null, streetMaps: [] }),
-);
+interface Basemap {
+  style: StyleSpecification | null;
+  /** By name. */
+  streetMaps: StoredStreetMap[];
+  /** Why the street maps could not be read. The world map shows all the same. */
+  error: string | null;
+}
 
-let opened: Promise<void> | undefined;
+const useStore = create<Basemap>(() => ({ style: null, streetMaps: [], error: null }));
 
-async function open(): Promise<void> {
-  useBasemap.setState({ style: basemapStyle(await locateBundled(), []) });
+const bundled = onceUnlessFailed(locateBundled);
+const inTurn = createSerialQueue();
+
+async function refresh(): Promise<void> {
+  let [streetMaps, error]: [StoredStreetMap[], string | null] = [[], null];
+  try {
+    streetMaps = (await shelf.list()).sort((a, b) => a.name.localeCompare(b.name));
+  } catch (cause) {
+    error = errorMessage(cause);
+  }
+  useStore.setState({ streetMaps, error, style: basemapStyle(await bundled(), streetMaps) });
+}
+
+const open = onceUnlessFailed(() => inTurn(refresh));
+
+export function useBasemap<Part>(select: (basemap: Basemap) => Part): Part {
+  useEffect(() => {
+    open().catch((error: unknown) =>
+      showNotice({ message: `The map could not be opened. ${errorMessage(error)}`, problem: true }),
+    );
+  }, []);
+  return useStore(select);
 }
 
 /** Null until the map's files are ready. The same object until a street map comes or goes. */
 export function useBasemapStyle(): StyleSpecification | null {
-  useEffect(() => void (opened ??= open()), []);
   return useBasemap(({ style }) => style);
 }
 
 /** The credit that must be shown wherever the map is; null where its data needs none. */
 export function useMapCredit(): string | null {
   return useBasemap(({ streetMaps }) => mapCredit(streetMaps));
+}
+
+function changeShelf(change: () => Promise<void>): Promise<void> {
+  return inTurn(async () => {
+    await change();
+    await refresh();
+  });
+}
+
+/** Rejects with the reason where the file is refused or cannot be stored. */
+export function addStreetMap(file: PickedFile): Promise<void> {
+  return changeShelf(async () => {
+    const { inspectStreetMap } = await import('@/core/basemap/inspect-street-map');
+    const map = await inspectStreetMap(file);
+    const twin = useStore.getState().streetMaps.find(({ id }) => id === map.id);
+    if (twin) throw new Error(`It is already here, as “${twin.name}”.`);
+    await shelf.add(map, file);
+  });
+}
+
+export function removeStreetMap(id: string): Promise<void> {
+  return changeShelf(() => shelf.remove(id));
+}
+
+export function removeAllStreetMaps(): Promise<void> {
+  return changeShelf(shelf.clear);
 }

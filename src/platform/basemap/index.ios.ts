@@ -1,6 +1,8 @@
 import type { Asset } from 'expo-asset';
-import type { BundledAddresses } from '@/core/basemap/style';
 import { glyphsAsset, worldAsset } from './bundled';
+import type { LocateBundled } from './types';
+
+export { shelf } from './shelf.ios';
 
 /** In a release build the file is in the app's bundle and nothing is downloaded. */
 async function fileUrl(asset: Asset): Promise<string> {
@@ -8,10 +10,8 @@ async function fileUrl(asset: Asset): Promise<string> {
   return localUri ?? uri;
 }
 
-export async function locateBundled(): Promise<BundledAddresses> {
-  return {
-    tiles: `pmtiles://${await fileUrl(worldAsset())}`,
-    // With no {range} in it, every request reads this one file and keeps the range that it wanted.
-    glyphs: await fileUrl(glyphsAsset()),
-  };
-}
+export const locateBundled: LocateBundled = async () => ({
+  tiles: `pmtiles://${await fileUrl(worldAsset())}`,
+  // With no {range} in it, every request reads this one file and keeps the range that it wanted.
+  glyphs: await fileUrl(glyphsAsset()),
+});

@@ -1,8 +1,11 @@
-import type { BundledAddresses } from '@/core/basemap/style';
 import { worldAsset } from './bundled';
 import { hostedSource } from './hosted-source.web';
 import { GLYPHS_ADDRESS, serveArchive } from './protocols.web';
+import type { LocateBundled } from './types';
 
-export async function locateBundled(): Promise<BundledAddresses> {
-  return { tiles: serveArchive(hostedSource('world', worldAsset().uri)), glyphs: GLYPHS_ADDRESS };
-}
+export { shelf } from './shelf.web';
+
+export const locateBundled: LocateBundled = async () => ({
+  tiles: serveArchive(hostedSource('world', worldAsset().uri)),
+  glyphs: GLYPHS_ADDRESS,
+});

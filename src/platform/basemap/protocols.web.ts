@@ -1,12 +1,12 @@
 import type { AddProtocolAction } from 'maplibre-gl';
 import { PMTiles, Protocol, type Source } from 'pmtiles';
+import { onceUnlessFailed } from '@/core/once';
 import { glyphsAsset } from './bundled';
 import { fetchFile } from './hosted-source.web';
 
 export const GLYPHS_ADDRESS = 'glyphs://{fontstack}/{range}';
 
 const archives = new Protocol();
-let glyphs: Promise<ArrayBuffer> | undefined;
 
 /** Returns the address of the archive's tiles. */
 export function serveArchive(source: Source): string {
@@ -15,13 +15,10 @@ export function serveArchive(source: Source): string {
 }
 
 /** One file answers for every range, so no letter can ask for a file that is not there. */
-async function loadGlyphs() {
-  glyphs ??= fetchFile(glyphsAsset().uri).then((response) => response.arrayBuffer());
-  return { data: await glyphs };
-}
+const glyphs = onceUnlessFailed(async () => (await fetchFile(glyphsAsset().uri)).arrayBuffer());
 
 /** Teaches maplibre-gl the addresses that the style uses. Call it before the first map. */
 export function registerProtocols(addProtocol: (name: string, load: AddProtocolAction) => void) {
   addProtocol('pmtiles', archives.tile);
-  addProtocol('glyphs', loadGlyphs);
+  addProtocol('glyphs', async () => ({ data: await glyphs() }));
 }

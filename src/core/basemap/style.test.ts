@@ -1,0 +1,122 @@
+import { readFileSync } from 'node:fs';
+import { VectorTile } from '@mapbox/vector-tile';
+import {
+  createExpression,
+  featureFilter,
+  validateStyleMin,
+} from '@maplibre/maplibre-gl-style-spec';
+import { PbfReader } from 'pbf';
+import { PMTiles } from 'pmtiles';
+import { describe, expect, it } from 'vitest';
+import { hasRealData, realData } from '../../../test/real-data';
+import { mercatorX, mercatorY } from '../geo/mercator';
+import { READABLE_NAME } from './labels';
+import { mapCredit } from './street-map';
+import { basemapStyle } from './style';
+
+const bundled = { tiles: 'pmtiles://world/{z}/{x}/{y}', glyphs: 'glyphs://{fontstack}/{range}' };
+const SCHEMAS = ['protomaps-3', 'protomaps-4', 'openmaptiles'];
+const mapOf = (schema) => ({
+  id: schema,
+  schema,
+  bounds: [9, 53, 10, 54],
+  minZoom: 0,
+  maxZoom: 14,
+  tiles: `pmtiles://${schema}/{z}/{x}/{y}`,
+});
+
+function openArchive(path) {
+  const bytes = readFileSync(path);
+  const getBytes = async (at, length) => ({
+    data: new Uint8Array(bytes.subarray(at, at + length)).buffer,
+  });
+  return new PMTiles({ getKey: () => path, getBytes });
+}
+
+/** The features that each of the style's layers selects from the tile at a place. */
+async function drawnAt(archive, style, [lat, lon, zoom]) {
+  const [x, y] = [mercatorX(lon), mercatorY(lat)].map((unit) => Math.floor(unit * 2 ** zoom));
+  const { layers } = new VectorTile(new PbfReader((await archive.getZxy(zoom, x, y)).data));
+  const entries = style.layers.map((layer) => {
+    const source = layers[layer['source-layer']];
+    const features = Array.from({ length: source?.length ?? 0 }, (_, i) => source.feature(i));
+    const { filter } = featureFilter(layer.filter, 'filter');
+    return [layer.id, features.filter((feature) => filter({ zoom }, feature))];
+  });
+  return Object.fromEntries(entries);
+}
+
+it('is a valid style with every schema, and reads no archive’s metadata', () => {
+  const style = basemapStyle(bundled, SCHEMAS.map(mapOf));
+  expect(validateStyleMin(style)).toEqual([]);
+  expect(Object.values(style.sources).filter((source) => source.url)).toEqual([]);
+});
+
+it('draws street maps over the world, and no map’s land over another’s roads', () => {
+  const ids = basemapStyle(bundled, SCHEMAS.map(mapOf)).layers.map(({ id }) => id);
+  const last = (pattern) => ids.findLastIndex((id) => pattern.test(id));
+  const first = (pattern) => ids.findIndex((id) => pattern.test(id));
+  expect(last(/^world/)).toBeLessThan(first(/^streets/));
+  expect(last(/-land$/)).toBeLessThan(first(/-minor$/));
+  expect(last(/-major$/)).toBeLessThan(first(/-road-names$/));
+});
+
+it.each([
+  [{ name: 'Große Straße', 'name:en': 'Big Street' }, 'Große Straße'],
+  [{ name: 'Київ', 'name:en': 'Kyiv' }, 'Київ'],
+  [{ name: 'Ấp Bắc' }, 'Ấp Bắc'],
+  [{ name: '東京', 'name:en': 'Tokyo' }, '東京'],
+  [{ name: 'กรุงเทพ', 'name:en': 'Bangkok' }, 'Bangkok'],
+  [{ name: 'القاهرة', 'name:latin': 'al-Qahira' }, 'al-Qahira'],
+  [{ name: 'თბილისი' }, ''],
+  [{}, ''],
+])('labels %j as "%s"', (properties, text) => {
+  const expression = createExpression(READABLE_NAME, 'text-field').value;
+  expect(expression.evaluate({ zoom: 14 }, { type: 'Point', properties })).toBe(text);
+});
+
+it('credits OpenStreetMap only where a street map is drawn', () => {
+  expect(mapCredit([])).toBeNull();
+  expect(mapCredit([mapOf('protomaps-4')])).toBe('© OpenStreetMap contributors');
+  expect(mapCredit(SCHEMAS.map(mapOf))).toBe('© OpenMapTiles © OpenStreetMap contributors');
+});
+
+describe('the bundled world', () => {
+  const path = 'assets/basemap/world.pmtiles';
+  const style = basemapStyle(bundled, []);
+
+  it('is under 25 MB and ends at the zoom that the style expects', async () => {
+    expect(readFileSync(path).length).toBeLessThan(25e6);
+    expect((await openArchive(path).getHeader()).maxZoom).toBe(style.sources.world.maxzoom);
+  });
+
+  it('has land, lakes, rivers, borders, towns, roads and names around Zürich', async () => {
+    const drawn = await drawnAt(openArchive(path), style, [47.4, 8.55, 7]);
+    for (const layer of ['land', 'lakes', 'rivers', 'borders', 'urban', 'roads']) {
+      expect(drawn[`world-${layer}`].length, layer).toBeGreaterThan(0);
+    }
+    expect(drawn['world-places'].map(({ properties }) => properties.name)).toContain('Zürich');
+  });
+});
+
+describe.skipIf(!hasRealData)('real extracts', () => {
+  it.each([
+    ['perth-protomaps-v4', 'protomaps-4', [-31.94, 115.815, 14]],
+    ['wedel-protomaps-v3', 'protomaps-3', [53.597, 9.725, 14]],
+    ['wedel-openmaptiles', 'openmaptiles', [53.597, 9.725, 14]],
+  ])('the style finds streets, paths and names in %s', async (name, schema, place) => {
+    const archive = openArchive(realData('street-maps', `${name}.pmtiles`));
+    const drawn = await drawnAt(archive, basemapStyle(bundled, [mapOf(schema)]), place);
+    for (const layer of [
+      'green-0',
+      'water',
+      'buildings',
+      'paths',
+      'minor',
+      'major',
+      'road-names',
+    ]) {
+      expect(drawn[`streets-${schema}-${layer}`].length, layer).toBeGreaterThan(0);
+    }
+  });
+});

@@ -1,0 +1,44 @@
+import MapIcon from 'lucide-react-native/icons/map';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { mapCredit, type StreetMap } from '@/core/basemap/street-map';
+import { errorMessage } from '@/core/error-message';
+import { quantityText } from '@/core/library/format';
+import { removeStreetMap } from '@/state/basemap';
+import { showNotice } from '@/state/notice';
+import { useFormat } from '@/state/preferences';
+import { ConfirmSheet } from '@/ui/ConfirmSheet';
+import { IconButton } from '@/ui/IconButton';
+import { Row } from '@/ui/Row';
+
+export function StreetMapRow({ map }: { map: StreetMap }) {
+  const format = useFormat();
+  const [confirming, setConfirming] = useState(false);
+  const remove = () =>
+    removeStreetMap(map.id).catch((error: unknown) =>
+      showNotice({ message: `The map was not removed. ${errorMessage(error)}`, problem: true }),
+    );
+  return (
+    <Row
+      icon={MapIcon}
+      label={map.name}
+      detail={`${quantityText(format.size(map.bytes))} · ${mapCredit([map])}`}
+    >
+      <IconButton
+        icon={Trash}
+        tone="muted"
+        label={`Remove ${map.name}`}
+        onPress={() => setConfirming(true)}
+      />
+      {confirming && (
+        <ConfirmSheet
+          title="Remove this map?"
+          message={`To see the streets of “${map.name}” again, you will need its file. Your workouts stay.`}
+          action="Remove map"
+          onConfirm={remove}
+          onClose={() => setConfirming(false)}
+        />
+      )}
+    </Row>
+  );
+}
