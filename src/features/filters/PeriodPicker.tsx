@@ -33,7 +33,7 @@ export function PeriodPicker() {
       <Tappable
         aria-label={`Period: ${detail ? `${title} ${detail}` : title}`}
         onPress={() => setChoosing(true)}
-        style={[styles.current, !stepped && styles.alone]}
+        style={[styles.current, stepped ? styles.betweenArrows : styles.alone]}
       >
         <View style={styles.words}>
           <Text variant={detail ? 'tiny' : 'button'} maxFontSizeMultiplier={1.3}>
@@ -56,6 +56,8 @@ export function PeriodPicker() {
 const styles = StyleSheet.create({
   picker: { flexDirection: 'row', alignItems: 'center' },
   current: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2 },
+  // Wide enough for any month or week, so that the arrows stay under the thumb.
+  betweenArrows: { minWidth: 102 },
   alone: { paddingHorizontal: SPACE.m, gap: SPACE.xs },
   words: { alignItems: 'center' },
 });

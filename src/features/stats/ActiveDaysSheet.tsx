@@ -7,6 +7,10 @@ import { WorkoutRow } from '@/features/workouts/WorkoutRow';
 import { useFormat } from '@/state/preferences';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
+import { SPACE } from '@/ui/theme';
+
+const ROW_HEIGHT = 66;
+const MOST_ROWS = 4;
 
 /** `days` are one month's active days, at least one. */
 export function ActiveDaysSheet({ days, onClose }: { days: ActiveDay[]; onClose(): void }) {
@@ -14,6 +18,8 @@ export function ActiveDaysSheet({ days, onClose }: { days: ActiveDay[]; onClose(
   const [picked, setPicked] = useState<number>();
   const dayAt = (time?: number) => days.find((day) => day.from === time);
   const chosen = dayAt(picked) ?? days[0];
+  // Room for the busiest day, so that the calendar stays still from one day to the next.
+  const rows = Math.min(MOST_ROWS, Math.max(...days.map(({ workouts }) => workouts.length)));
   return (
     <Sheet title={format.month(chosen.from)} onClose={onClose}>
       <MonthCalendar
@@ -24,7 +30,7 @@ export function ActiveDaysSheet({ days, onClose }: { days: ActiveDay[]; onClose(
         }}
         onPress={setPicked}
       />
-      <View>
+      <View style={{ minHeight: rows * ROW_HEIGHT + SPACE.l }}>
         <Text variant="label" tone="muted" aria-live="polite">
           {`${format.day(chosen.from)} · ${quantityText(format.distance(chosen.distanceM))}`}
         </Text>

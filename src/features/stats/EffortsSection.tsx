@@ -53,6 +53,10 @@ function EffortRow({ history }: { history: EffortHistory }) {
 /** One bar for each year's best, taller where faster. The sheet has the same in words. */
 function YearBars({ history: { years, best } }: { history: EffortHistory }) {
   const colors = useColors();
+  const slowest = Math.max(...years.map(({ seconds }) => seconds));
+  // From the slowest year, not from zero, where a few percent would not show.
+  const share = (seconds: number) =>
+    1 - (0.75 * (seconds - best.seconds)) / (slowest - best.seconds || 1);
   return (
     <View aria-hidden style={styles.bars}>
       {years.slice(-YEARS_IN_ROW).map(({ workout, seconds }) => (
@@ -61,7 +65,7 @@ function YearBars({ history: { years, best } }: { history: EffortHistory }) {
           style={[
             styles.bar,
             {
-              height: `${(100 * best.seconds) / seconds}%`,
+              height: `${100 * share(seconds)}%`,
               backgroundColor: workout === best.workout ? colors.accent : colors.muted,
             },
           ]}

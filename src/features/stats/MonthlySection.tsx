@@ -54,7 +54,7 @@ export function MonthlySection({ workouts, allTime, range }: Props) {
 
 function distanceMeasure(workouts: Workout[], format: Format): Measure {
   return {
-    name: 'Distance',
+    name: 'Distance per workout',
     averages: monthlyDistance(workouts),
     shape: 'bar',
     inverse: false,

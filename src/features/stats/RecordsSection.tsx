@@ -10,6 +10,8 @@ import { ResultRow } from './ResultRow';
 export function RecordsSection({ workouts }: { workouts: Workout[] }) {
   const format = useFormat();
   const records = recordsOf(workouts);
+  const paceLabel = ({ workout }: Best) =>
+    `Best ${records.paces.length > 1 ? SPORT_NAMES[workout.type].toLowerCase() : 'average'} pace`;
   return (
     <Section title="Records">
       <RecordRow label="Longest distance" best={records.distanceM} write={format.distance} />
@@ -21,12 +23,10 @@ export function RecordsSection({ workouts }: { workouts: Workout[] }) {
       {records.paces.map((best) => (
         <RecordRow
           key={best.workout.type}
-          label="Best average pace"
+          label={paceLabel(best)}
           best={best}
           write={(mps) => format.pace(mps, best.workout.type)}
-          describe={({ type, distanceM }) =>
-            `${SPORT_NAMES[type]}, ${quantityText(format.distance(distanceM))}`
-          }
+          describe={({ distanceM }) => `Over ${quantityText(format.distance(distanceM))}`}
         />
       ))}
       <RecordRow

@@ -22,7 +22,7 @@ export function ResultRow({ quantity, size = 'figure', tone, children, ...row }:
   return (
     <Row {...row}>
       {children}
-      <View style={styles.end}>
+      <View style={[styles.end, children ? styles.column : null]}>
         <Figure variant={size} tone={tone} quantity={quantity} />
         <View style={styles.chevron}>
           {row.onPress && <ChevronRight size={CHEVRON} color={muted} />}
@@ -34,5 +34,7 @@ export function ResultRow({ quantity, size = 'figure', tone, children, ...row }:
 
 const styles = StyleSheet.create({
   end: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  // What stands before the figures lines up from row to row.
+  column: { minWidth: 84, justifyContent: 'flex-end' },
   chevron: { width: CHEVRON, marginRight: -SPACE.xs },
 });

@@ -30,6 +30,7 @@ export function YearSection({ years, range }: { years: ActiveYear[]; range: Time
 
   const until = Math.min(Date.now(), range.to - 1);
   const lines = years.map((each) => ({
+    name: format.year(each.from),
     chosen: each === year,
     points: cumulativeDistance(each, until),
   }));

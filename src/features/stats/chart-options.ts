@@ -6,6 +6,9 @@ import { TYPE, type Colors } from '@/ui/theme';
 
 const MOST_LABELS = 6;
 const MOST_MONTHS_NAMED = 24;
+/** As a share of the longest year's line. */
+const NAME_HEIGHT = 0.09;
+const GRID = { top: 10, right: 4, bottom: 22, left: 44 };
 
 interface Look {
   colors: Colors;
@@ -23,10 +26,12 @@ function frame(
   axis?: { inverse: boolean; scale: boolean },
 ): ChartOption {
   return {
-    grid: { top: 10, right: 4, bottom: 22, left: 40 },
+    grid: GRID,
     yAxis: {
       type: 'value',
       splitNumber: 3,
+      axisLine: { show: false },
+      axisTick: { show: false },
       splitLine: { lineStyle: { color: colors.rule, width: 0.5 } },
       axisLabel: { ...labelStyle(colors), formatter },
       ...axis,
@@ -100,15 +105,29 @@ export function monthlyOption(
 }
 
 export interface YearLine {
+  name: string;
   chosen: boolean;
   /** Place in the year, and metres. */
   points: [number, number][];
 }
 
+/** The chosen year, then as many others, highest first, as have room for a name at their end. */
+function namedLines(lines: YearLine[]): YearLine[] {
+  const end = ({ points }: YearLine) => points[points.length - 1][1];
+  const room = NAME_HEIGHT * Math.max(...lines.map(end));
+  const named: YearLine[] = [];
+  for (const line of [...lines].sort((a, b) => +b.chosen - +a.chosen || end(b) - end(a))) {
+    if (named.every((other) => Math.abs(end(other) - end(line)) > room)) named.push(line);
+  }
+  return named;
+}
+
 export function cumulativeOption(lines: YearLine[], { colors, format }: Look): ChartOption {
+  const named = namedLines(lines);
   const quarters = MONTH_PLACES.filter((_, month) => month % 3 === 0);
   return {
     ...frame(colors, format.number),
+    grid: { ...GRID, right: 34 },
     xAxis: {
       type: 'value',
       min: 0,
@@ -123,13 +142,20 @@ export function cumulativeOption(lines: YearLine[], { colors, format }: Look): C
         formatter: (place) => format.monthName(+new Date(2000, 0, place + 1)),
       },
     },
-    series: lines.map(({ chosen, points }) => ({
+    series: lines.map((line) => ({
       type: 'line',
       step: 'end',
       showSymbol: false,
-      z: chosen ? 3 : 2,
-      data: points.map(([place, metres]) => [place, metres / format.metresPerUnit]),
-      lineStyle: chosen
+      z: line.chosen ? 3 : 2,
+      endLabel: {
+        ...labelStyle(colors),
+        show: named.includes(line),
+        distance: 4,
+        formatter: line.name,
+        color: line.chosen ? colors.accent : colors.muted,
+      },
+      data: line.points.map(([place, metres]) => [place, metres / format.metresPerUnit]),
+      lineStyle: line.chosen
         ? { color: colors.accent, width: 2.5 }
         : { color: colors.muted, width: 1, opacity: 0.55 },
     })),

@@ -51,4 +51,4 @@ export function WorkoutList({ rows, sort, selection, header, empty }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingLeft: SPACE.l, paddingRight: SPACE.xs } });
+const styles = StyleSheet.create({ row: { paddingHorizontal: SPACE.l } });

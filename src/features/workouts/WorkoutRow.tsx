@@ -62,7 +62,9 @@ export const WorkoutRow = memo(function WorkoutRow({ workout, onOpen, lead = 'di
           </Text>
         </View>
       </Tappable>
-      <FavoriteButton workout={workout} />
+      <View style={styles.heart}>
+        <FavoriteButton workout={workout} />
+      </View>
     </View>
   );
 });
@@ -76,6 +78,8 @@ const styles = StyleSheet.create({
     gap: SPACE.m,
     paddingVertical: SPACE.s,
   },
+  // The icon ends with the rule; its larger target reaches into the margin.
+  heart: { flexDirection: 'row', marginRight: -SPACE.s },
   words: { flex: 1 },
   when: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   figures: { alignItems: 'flex-end' },
