@@ -1,12 +1,10 @@
-const SLICE_MS = 20;
-
 /** Returns a function for a long job to await often. It yields only once a slice of time is used. */
-export function createPause(yieldToUi: () => Promise<void>): () => Promise<void> {
-  let sliceEnd = performance.now() + SLICE_MS;
+export function createPause(yieldToUi: () => Promise<void>, sliceMs = 20): () => Promise<void> {
+  let sliceEnd = performance.now() + sliceMs;
   return async () => {
     if (performance.now() < sliceEnd) return;
     await yieldToUi();
-    sliceEnd = performance.now() + SLICE_MS;
+    sliceEnd = performance.now() + sliceMs;
   };
 }
 

@@ -12,5 +12,6 @@ async function run(job: (exporters: Exporters) => Promise<void>): Promise<void> 
   }
 }
 
+export const exportGpx = (workout: Workout) => run(({ shareGpx }) => shareGpx(workout));
 export const exportCsv = (workouts: readonly Workout[]) =>
   run(({ shareCsv }) => shareCsv(workouts));

@@ -1,10 +1,25 @@
 import { strToU8 } from 'fflate';
 import { datedFileName } from '@/core/export/file-name';
+import { exportedRecording } from '@/core/export/workout-recording';
 import { workoutsCsv } from '@/core/export/workouts-csv';
+import { writeGpx } from '@/core/formats/writers/write-gpx';
+import { workoutTitle } from '@/core/library/workout-title';
+import { decodeRoute } from '@/core/route/codec';
 import type { Workout } from '@/core/workout/workout';
 import { locale } from '@/platform/locale';
 import { shareFile } from '@/platform/sharing';
+import { openStore } from '@/platform/storage';
 import { usePreferences } from './preferences';
+
+export async function shareGpx(workout: Workout): Promise<void> {
+  const route = await (await openStore()).readRoute(workout.id);
+  if (!route) throw new Error('This workout has no GPS route.');
+  await shareFile({
+    name: `${datedFileName(workout.start, workoutTitle(workout))}.gpx`,
+    mimeType: 'application/gpx+xml',
+    bytes: strToU8(writeGpx(exportedRecording(workout, decodeRoute(route)))),
+  });
+}
 
 export async function shareCsv(workouts: readonly Workout[]): Promise<void> {
   await shareFile({

@@ -180,15 +180,23 @@ export async function loadRoute(workout: Workout): Promise<MeasuredRoute | null>
   try {
     return measureStoredRoute(await store.readRoute(workout.id), workout.type);
   } catch (error) {
-    markUnreadable(workout.id);
+    markUnreadable([workout.id]);
     throw error;
   }
 }
 
-export function markUnreadable(id: string): void {
-  if (!contents.summaries.has(id)) return;
-  contents.unreadable.add(id);
+export function markUnreadable(ids: string[]): void {
+  for (const id of ids) if (contents.summaries.has(id)) contents.unreadable.add(id);
   publishLibrary();
+}
+
+/** Deletes what is left of damaged workouts that cannot be shown, and stops warning of the rest. */
+export function clearUnreadable(): Promise<boolean> {
+  const { summaries, unreadable } = contents;
+  return save({
+    remove: [...unreadable].filter((id) => !summaries.has(id)),
+    edits: new Map([...unreadable].filter((id) => summaries.has(id)).map((id) => [id, {}])),
+  });
 }
 
 export function removeSample(): Promise<boolean> {

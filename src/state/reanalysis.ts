@@ -52,7 +52,7 @@ async function reanalyseAll(workouts: Workout[]): Promise<void> {
         if (stored[i].route && !route) throw new Error('The stored route is missing.');
         revise.push(await reanalyse(stored[i], route, typeGuessed ? undefined : type, pause));
       } catch {
-        markUnreadable(id);
+        markUnreadable([id]);
       }
     }
     if (revise.length < BATCH && i < workouts.length - 1) continue;

@@ -1,0 +1,117 @@
+import { errorMessage } from '../error-message';
+import type { ImportContext, ImportReport } from '../importing/report';
+import { readPreferences, type Preferences } from '../library/preferences';
+import { reanalyse } from '../library/reanalyse';
+import { resolveWorkouts, type Edits } from '../library/resolve-workouts';
+import type { Change } from '../library/store';
+import { mergePrivacy, PRIVACY_KEY } from '../privacy/zones';
+import type { PreparedWorkout, Summary } from '../workout/summary';
+import type { Edit } from '../workout/workout';
+import { WORKOUTS_FILE, type Entry } from './format';
+import type { Backup } from './read-backup';
+
+const BATCH = 50;
+
+/** The library that a backup is merged into. */
+export interface RestoreTarget {
+  summaries(): ReadonlyMap<string, Summary>;
+  edits(): Edits;
+  commit(change: Change): Promise<void>;
+}
+
+interface Options extends ImportContext {
+  pause(): Promise<void>;
+}
+
+const isSample = ({ recorded }: Pick<Summary, 'recorded'>) => recorded.origin === 'sample';
+
+export const hasOwnWorkouts = (target: RestoreTarget) =>
+  [...target.summaries().values()].some((summary) => !isSample(summary));
+
+/** Adds what the library lacks and changes nothing that it has, so it can be stopped and repeated. */
+export async function restoreBackup(
+  backup: Backup,
+  target: RestoreTarget,
+  { signal, pause, onProgress }: Options,
+): Promise<ImportReport> {
+  const report: ImportReport = {
+    added: 0,
+    duplicates: 0,
+    skipped: [],
+    partial: [],
+    cancelled: false,
+    failure: null,
+  };
+  const before = new Set(target.summaries().keys());
+  const wantsSample = before.size === 0;
+  const restored = new Set<string>();
+  let routes = 0;
+
+  async function restoreBatch(from: number) {
+    const put: PreparedWorkout[] = [];
+    const edits = new Map<string, Edit>();
+    const stored = target.summaries();
+    const ids: string[] = [];
+    for (const [i, entry] of backup.entries.slice(from, from + BATCH).entries()) {
+      if (signal.aborted) break;
+      if (!entry) {
+        const source = `${WORKOUTS_FILE}, entry ${from + i + 1}`;
+        report.skipped.push({ source, reason: 'It is damaged in the backup.' });
+      } else if (wantsSample || !isSample(entry)) {
+        try {
+          if (!holds(stored.get(entry.id), entry)) {
+            put.push(await reanalyse(entry, await backup.readRoute(entry), entry.edit.type, pause));
+          }
+          if (Object.keys(entry.edit).length > 0) edits.set(entry.id, entry.edit);
+          ids.push(entry.id);
+        } catch (error) {
+          const reason = `Its route is damaged in the backup. ${errorMessage(error)}`;
+          report.skipped.push({ source: entry.recorded.name ?? entry.recorded.source, reason });
+        }
+      }
+    }
+    // What the user has chosen in this library is the later word.
+    for (const [id, edit] of edits) edits.set(id, { ...edit, ...target.edits().get(id) });
+    if (put.length + edits.size > 0) await target.commit({ put, edits });
+    ids.forEach((id) => restored.add(id));
+    routes += put.filter(({ summary }) => summary.route).length;
+  }
+
+  try {
+    // Zones first, so that no route is ever in the library without them.
+    const merge = (stored: unknown) => mergePrivacy(stored, backup.manifest.privacy);
+    await target.commit({ updateValues: { [PRIVACY_KEY]: merge } });
+    const { length } = backup.entries;
+    for (let from = 0; from < length && !signal.aborted; from += BATCH) {
+      await restoreBatch(from);
+      onProgress({
+        workouts: restored.size,
+        routes,
+        fraction: Math.min(1, (from + BATCH) / length),
+      });
+      await pause();
+    }
+  } catch (error) {
+    report.failure = errorMessage(error);
+  }
+
+  report.cancelled = signal.aborted;
+  for (const { recordingIds } of resolveWorkouts(target.summaries().values(), target.edits())) {
+    if (!recordingIds.some((id) => restored.has(id))) continue;
+    report[recordingIds.some((id) => before.has(id)) ? 'duplicates' : 'added']++;
+  }
+  return report;
+}
+
+/** A Health workout may be stored under the same id while its route is still to come. */
+const holds = (stored: Summary | undefined, entry: Entry) =>
+  stored !== undefined && (stored.route !== null || entry.route === null);
+
+/** The backup's preferences, except those that the user has set in a library that is in use. */
+export function mergePreferences(current: Preferences, backedUp: unknown, inUse: boolean) {
+  const defaults: Record<string, unknown> = readPreferences(undefined);
+  const chosen = Object.entries(inUse ? current : {}).filter(
+    ([key, value]) => JSON.stringify(value) !== JSON.stringify(defaults[key]),
+  );
+  return { ...readPreferences(backedUp), ...Object.fromEntries(chosen), onboarded: true };
+}

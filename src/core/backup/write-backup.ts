@@ -1,0 +1,115 @@
+import { datedFileName } from '../export/file-name';
+import { exportedRecording } from '../export/workout-recording';
+import { workoutsCsv } from '../export/workouts-csv';
+import { gpxPieces } from '../formats/writers/write-gpx';
+import { byStart } from '../library/duplicates';
+import type { Preferences } from '../library/preferences';
+import { storedPoints } from '../library/reanalyse';
+import { resolveWorkouts } from '../library/resolve-workouts';
+import type { Store } from '../library/store';
+import { workoutTitle } from '../library/workout-title';
+import { PRIVACY_KEY } from '../privacy/zones';
+import type { Summary } from '../workout/summary';
+import type { Workout } from '../workout/workout';
+import { BACKUP_VERSION, WORKOUTS_FILE, type Entry, type Manifest } from './format';
+import { MANIFEST_FILE } from './manifest-file';
+import { createZipWriter } from './zip-writer';
+
+/** Routes are packed into files of about this size, so that restoring holds one at a time. */
+const PACK_BYTES = 1 << 20;
+
+interface Options {
+  preferences: Preferences;
+  write(bytes: Uint8Array): void;
+  /** Awaited often. Rejecting stops the backup. */
+  pause(): Promise<void>;
+  onProgress(fraction: number): void;
+}
+
+/** Returns the ids of damaged recordings, which the backup holds without a route or not at all. */
+export async function writeBackup(store: Store, options: Options): Promise<string[]> {
+  const { preferences, write, pause, onProgress } = options;
+  const { summaries, edits, values, unreadable } = await store.readLibrary();
+  const workouts = resolveWorkouts(summaries, edits);
+  const shown = new Map(workouts.map((workout) => [workout.id, workout]));
+  const damaged = new Set(unreadable);
+  const zip = createZipWriter(write, pause);
+
+  const manifest: Manifest = {
+    version: BACKUP_VERSION,
+    createdAt: new Date().toISOString(),
+    preferences,
+    privacy: values[PRIVACY_KEY] ?? null,
+  };
+  await zip.addText(MANIFEST_FILE, [JSON.stringify(manifest, null, 2)]);
+
+  const packs = createPacks(zip);
+  const gpxPath = createGpxNamer();
+  const entries: (Entry & { gpx: string | null })[] = [];
+  const total = summaries.reduce((sum, summary) => sum + effortOf(summary), 0);
+  let done = 0;
+  for (const summary of summaries.sort(byStart)) {
+    const { id, importedAt, recorded } = summary;
+    const route = await readSoundRoute(store, summary).catch(() => void damaged.add(id));
+    const workout = shown.get(id);
+    let gpx = null;
+    if (route && workout?.route) {
+      gpx = gpxPath(workout);
+      await zip.addText(gpx, gpxPieces(exportedRecording(workout, route.points)));
+    }
+    const packed = route ? await packs.add(route.bytes) : null;
+    entries.push({ id, importedAt, recorded, edit: edits.get(id) ?? {}, route: packed, gpx });
+    onProgress((done += effortOf(summary)) / total);
+    await pause();
+  }
+  await packs.flush();
+
+  await zip.addText(WORKOUTS_FILE, jsonLines(entries));
+  await zip.addText('workouts.csv', [workoutsCsv(workouts, 'km')]);
+  zip.end();
+  return [...damaged];
+}
+
+const effortOf = ({ route }: Summary) => 100 + (route?.points ?? 0);
+
+async function readSoundRoute(store: Store, { id, route }: Summary) {
+  const bytes = await store.readRoute(id);
+  if (route && !bytes) throw new Error('The stored route is missing.');
+  return bytes && { bytes, points: storedPoints(bytes) };
+}
+
+function createPacks(zip: ReturnType<typeof createZipWriter>) {
+  let routes: Uint8Array[] = [];
+  let [number, offset] = [1, 0];
+  const file = () => `routes/${String(number).padStart(4, '0')}.bin`;
+
+  async function flush() {
+    if (routes.length > 0) await zip.addBytes(file(), routes);
+    [routes, number, offset] = [[], number + 1, 0];
+  }
+  async function add(route: Uint8Array): Promise<Entry['route']> {
+    const place = { file: file(), offset, length: route.length };
+    routes.push(route);
+    offset += route.length;
+    if (offset >= PACK_BYTES) await flush();
+    return place;
+  }
+  return { add, flush };
+}
+
+function createGpxNamer() {
+  const uses = new Map<string, number>();
+  return (workout: Workout) => {
+    const name = datedFileName(workout.start, workoutTitle(workout));
+    // Most disks ignore case, and no title holds a "~".
+    const use = (uses.get(name.toLowerCase()) ?? 0) + 1;
+    uses.set(name.toLowerCase(), use);
+    return `gpx/${name}${use > 1 ? `~${use}` : ''}.gpx`;
+  };
+}
+
+function* jsonLines(items: unknown[]): Iterable<string> {
+  yield '[';
+  for (const [i, item] of items.entries()) yield `${i > 0 ? ',' : ''}\n${JSON.stringify(item)}`;
+  yield '\n]\n';
+}

@@ -1,0 +1,50 @@
+import { readBackup, type BackupFile } from '@/core/backup/read-backup';
+import { hasOwnWorkouts, mergePreferences, restoreBackup } from '@/core/backup/restore-backup';
+import { writeBackup } from '@/core/backup/write-backup';
+import { datedFileName } from '@/core/export/file-name';
+import type { ImportContext, ImportReport } from '@/core/importing/report';
+import { createPause } from '@/core/time-slices';
+import { yieldToUi } from '@/platform/background';
+import { startFile } from '@/platform/sharing';
+import { openStore } from '@/platform/storage';
+import { commit, currentEdits, currentSummaries, markUnreadable } from './library';
+import { showNotice } from './notice';
+import { setPreferences, usePreferences } from './preferences';
+
+export async function saveBackup(signal: AbortSignal, onProgress: (fraction: number) => void) {
+  const file = startFile(
+    `${datedFileName(Date.now(), 'Route Heatmap backup')}.zip`,
+    'application/zip',
+  );
+  const giveWay = createPause(yieldToUi);
+  try {
+    const damaged = await writeBackup(await openStore(), {
+      preferences: usePreferences.getState(),
+      write: file.write,
+      onProgress,
+      pause: () => (signal.aborted ? Promise.reject(new Error('Cancelled.')) : giveWay()),
+    });
+    markUnreadable(damaged);
+    await file.save();
+    if (damaged.length > 0) {
+      const message = `The backup is whole but for damaged workouts: ${damaged.length}.`;
+      showNotice({ message, problem: true });
+    }
+  } finally {
+    file.discard();
+  }
+}
+
+/** Rejects, having changed nothing, where the backup as a whole cannot be used. */
+export async function restoreFiles(
+  files: BackupFile[],
+  context: ImportContext,
+): Promise<ImportReport> {
+  const pause = createPause(yieldToUi);
+  const backup = await readBackup(files, pause);
+  const target = { summaries: currentSummaries, edits: currentEdits, commit };
+  const inUse = hasOwnWorkouts(target);
+  const report = await restoreBackup(backup, target, { ...context, pause });
+  setPreferences(mergePreferences(usePreferences.getState(), backup.manifest.preferences, inUse));
+  return report;
+}
