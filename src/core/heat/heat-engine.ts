@@ -1,6 +1,5 @@
 import { mercatorX, mercatorY, metresPerUnit } from '../geo/mercator';
 import type { Position } from '../geo/position';
-import type { Store } from '../library/store';
 import { createHide } from '../privacy/hide';
 import type { Privacy } from '../privacy/zones';
 import { pointsPerWorld, type Viewport } from './camera';
@@ -12,7 +11,7 @@ import { nearestPoint } from './nearest';
 import { Picture } from './picture';
 import { countShown, stopOf } from './timeline';
 import type { Box } from './track';
-import { touches, TrackShelf, type HeatRoute } from './track-shelf';
+import { touches, TrackShelf, type HeatRoute, type TrackSource } from './track-shelf';
 
 /** Everything but the view that decides the picture. */
 export interface Scene {
@@ -24,8 +23,7 @@ export interface Scene {
   privacy: Privacy | null;
 }
 
-export interface HeatHost {
-  readTracks: Store['readTracks'];
+export interface HeatHost extends TrackSource {
   /** Lets other work run. */
   pause(): Promise<void>;
   /** Returns a URL from which the map can load the text. */
@@ -57,7 +55,7 @@ export class HeatEngine {
   private turn = 0;
 
   constructor(private readonly host: HeatHost) {
-    this.shelf = new TrackShelf(host.readTracks);
+    this.shelf = new TrackShelf(host);
   }
 
   async show(scene: Scene): Promise<void> {

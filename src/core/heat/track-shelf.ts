@@ -14,14 +14,17 @@ export interface HeatRoute {
   box: Box;
 }
 
+export interface TrackSource extends Pick<Store, 'readTracks'> {
+  /** The most tracks to read in one go. */
+  readBatch: number;
+}
+
 export interface Sight {
   box: Box;
   zoom: number;
   mode?: ColorMode;
   hide: Hide | null;
 }
-
-const READ_BATCH = 500;
 
 /** Whole turns of the world that bring a route to the box's side of the antimeridian. */
 const turnsTo = (box: Box, own: Box) => Math.round((box[0] + box[2] - own[0] - own[2]) / 2);
@@ -37,13 +40,13 @@ export function touches(box: Box, own: Box): boolean {
 export class TrackShelf {
   private readonly tracks = new Map<string, { revision: number; bytes: Uint8Array | undefined }>();
 
-  constructor(private readonly readTracks: Store['readTracks']) {}
+  constructor(private readonly source: TrackSource) {}
 
   async load(routes: HeatRoute[]): Promise<void> {
     const missing = routes.filter(({ id, revision }) => this.tracks.get(id)?.revision !== revision);
-    for (let from = 0; from < missing.length; from += READ_BATCH) {
-      const batch = missing.slice(from, from + READ_BATCH);
-      const read = await this.readTracks(batch.map(({ id }) => id));
+    for (let from = 0; from < missing.length; from += this.source.readBatch) {
+      const batch = missing.slice(from, from + this.source.readBatch);
+      const read = await this.source.readTracks(batch.map(({ id }) => id));
       for (const { id, revision } of batch) this.tracks.set(id, { revision, bytes: read.get(id) });
     }
   }

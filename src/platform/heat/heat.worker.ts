@@ -6,7 +6,8 @@ import { openStore } from '../storage';
 expose(
   new HeatEngine({
     readTracks: async (ids) => (await openStore()).readTracks(ids),
-    pause: yieldToUi,
+    readBatch: Infinity,
+pause: yieldToUi,
     publish: (text) => URL.createObjectURL(new Blob([text], { type: 'application/json' })),
     withdraw: (url) => URL.revokeObjectURL(url),
   }),

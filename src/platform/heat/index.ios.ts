@@ -25,7 +25,8 @@ export const openHeat: OpenHeat = () => {
   return {
     engine: new HeatEngine({
       readTracks: async (ids) => (await openStore()).readTracks(ids),
-      pause: yieldToUi,
+      readBatch: 300,
+pause: yieldToUi,
       publish,
       withdraw: (url) => new File(url).delete(),
     }),
