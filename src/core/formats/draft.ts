@@ -27,5 +27,5 @@ export function known(value: number): number | null {
 /** One line of plain text, or null where nothing is left. */
 export function cleanName(text: string | undefined): string | null {
   const words = (text ?? '').slice(0, LIMITS.nameLength * 4).match(/[^\s\p{Cc}]+/gu);
-  return words && [...words.join(' ')].slice(0, LIMITS.nameLength).join('');
+  return words && [...words.join(' ').normalize()].slice(0, LIMITS.nameLength).join('');
 }

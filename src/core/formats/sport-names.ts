@@ -53,6 +53,7 @@ const STRAVA_CODES = new Map([
 /** `VirtualRide` and `road_biking` as lower-case words. */
 export function sportWords(name: string): string {
   return name
+    .normalize('NFKC')
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .replace(/[\s_]+/g, ' ')
     .trim()

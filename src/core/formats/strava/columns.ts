@@ -1,5 +1,6 @@
 import { namesASport, sportNamed } from '../sport-names';
 import { looksLikeDate } from './dates';
+import { createNumberReader } from './numbers';
 
 /** Indexes into a row; -1 where the export has no such column. */
 export type Columns = NonNullable<ReturnType<typeof findColumns>>;
@@ -25,35 +26,37 @@ export function findColumns(header: string[], rows: string[][]) {
     const index = headings.findIndex((heading) => pattern.test(heading));
     return index < 0 ? otherwise() : index;
   };
-  const mostly = (test: (value: string) => boolean, from = 0) =>
+  const mostly = (test: (value: string) => boolean) =>
     headings.findIndex(
-      (_, i) => i >= from && sample.filter((row) => test(row[i] ?? '')).length > sample.length / 2,
+      (_, i) => sample.filter((row) => test(row[i] ?? '')).length > sample.length / 2,
     );
-  const repeatOf = (index: number) =>
-    index < 0 ? -1 : headings.indexOf(headings[index], index + 1);
 
   const date = named(/^(activity )?date$/, () => mostly(looksLikeDate));
-  const id = named(/^(activity )?id$/, () => mostly((value) => /^\d{4,}$/.test(value)));
-  if (date < 0 || id < 0) return null;
-  const type = named(/^activity type$/, () => named(/^type$/, () => date + 2));
+  if (date < 0) return null;
+  const isSport = (value: string) => value.length < 40 && namesASport(sportNamed(value));
+  const type = named(/^activity type$/, () =>
+    named(/^type$/, () => (sample.some((row) => isSport(row[date + 2] ?? '')) ? date + 2 : -1)),
+  );
   const file = headings.findIndex((_, i) => rows.some((row) => isActivityFile(row[i] ?? '')));
-  const firstElapsed = named(/^elapsed time$/, () => type + 2);
-  const firstDistance = named(/^distance$/, () => firstElapsed + 1);
+  const elapsedS = named(/^elapsed time$/, () => date + 4);
+  const firstDistance = named(/^distance$/, () => elapsedS + 1);
 
-  // The first distance is in the account's unit and the second in metres. In 2018 there was one.
-  const is2018 = headings[id] === 'id' && headings.includes('filename');
-  const distanceM = is2018 ? firstDistance : repeatOf(firstDistance);
-  const listsSports = sample.some((row) => namesASport(sportNamed(row[type] ?? '')));
-  const isIndex = file >= 0 || distanceM >= 0 || (listsSports && headings[id] === 'activity id');
-  if (!isIndex || firstDistance >= headings.length) return null;
+  // One distance is in the account's unit and one in metres. In 2018 there was only the latter.
+  const is2018 = headings.includes('id') && headings.includes('filename');
+  const repeat = headings.indexOf(headings[firstDistance], firstDistance + 1);
+  const read = createNumberReader([]);
+  const firstIsLarger = sample.filter((row) => read(row[firstDistance]) > read(row[repeat]));
+  const distanceM = is2018 || firstIsLarger.length > sample.length / 2 ? firstDistance : repeat;
+  const isIndex = file >= 0 || (type >= 0 && (distanceM >= 0 || headings.includes('activity id')));
+  if (!isIndex) return null;
 
   const beside = (steps: number) => () => (is2018 || distanceM < 0 ? -1 : distanceM + steps);
   return {
     date,
-    name: named(/^(activity )?name$/, () => date + 1),
+    name: named(/^(activity )?name$/, () => (type === date + 1 ? -1 : date + 1)),
     type,
     file,
-    elapsedS: firstElapsed,
+    elapsedS,
     movingS: named(/^moving time$/, beside(-1)),
     distanceM,
     elevGainM: named(/^elevation gain$/, beside(3)),

@@ -1,4 +1,4 @@
-import { readTimestamp } from '../values';
+import { readNumber, readTimestamp } from '../values';
 
 export type DayOrder = 'day-first' | 'month-first' | 'unknown';
 
@@ -6,6 +6,8 @@ const LANGUAGES = 'en nl de fr es pt it ru id pl sv da nb cs tr'.split(' ');
 const CLOCK = /(\d{1,2}):(\d\d)(?::(\d\d))?(?:\.\d+)?|\b(\d{1,2})\.(\d\d)\.(\d\d)\s*$/;
 const AFTERNOON = /(?<![a-z])p\.?\s?m\b|午後|下午|晚上|中午|오후/i;
 const MORNING = /(?<![a-z])a\.?\s?m\b|午前|上午|凌晨|清晨|早上|오전/i;
+/** Days since 1899, where a spreadsheet has lost the cell's format. 25,569 is 1970. */
+const SPREADSHEET_DAYS = /^[345]\d{4}[.,]\d+$/;
 const ZONE = /:\d\d\s*(?:Z|UTC|GMT)?([+-])(\d\d):?(\d\d)\s*$/;
 
 /** Every language's names for the months, long and short. A word that two disagree on is -1. */
@@ -30,9 +32,7 @@ const wordsOf = (text: string) => text.toLowerCase().match(/\p{L}{3,}/gu) ?? [];
 const numbersOf = (text: string) => (text.match(/\d+/g) ?? []).map(Number);
 
 export function looksLikeDate(text: string): boolean {
-  return (
-    text.length < 60 && /\d+\D+\d+\D+\d|\p{L}\D*\d+\D+\d/u.test(text) && !text.includes('/activ')
-  );
+  return text.length < 60 && CLOCK.test(text) && numbersOf(text).length > 3;
 }
 
 /** One date such as 29/05/2022 settles the order for its whole column. */
@@ -48,8 +48,10 @@ export function dayOrderOf(dates: string[]): DayOrder {
 export function readDate(text: string, order: DayOrder): number {
   const afternoon = AFTERNOON.test(text);
   const twelveHour = afternoon || MORNING.test(text);
-  const iso = readTimestamp(/^\s*\d{4}/.test(text) ? text : undefined);
+  const iso = readTimestamp(text);
   if (iso === iso) return iso;
+
+  if (SPREADSHEET_DAYS.test(text)) return Math.round((readNumber(text) - 25_569) * 86_400) * 1000;
 
   const clock = CLOCK.exec(text);
   if (!clock) return NaN;

@@ -4,9 +4,9 @@ import { allBytes, type Content, type Pause } from '../content';
 import { cleanName, known, type SportLabel } from '../draft';
 import { LIMITS } from '../limits';
 import { namesASport, sportNamed } from '../sport-names';
-import { readNumber } from '../values';
 import { findColumns, isActivityFile, type Columns } from './columns';
 import { dayOrderOf, readDate, type DayOrder } from './dates';
+import { createNumberReader, readWholeNumber } from './numbers';
 
 export interface StravaRow {
   /** Its date as written, by which the user can find it. */
@@ -29,12 +29,18 @@ export function isStravaIndex(head: string): boolean {
 export async function readStravaIndex(content: Content, pause: Pause): Promise<StravaRow[]> {
   const table = readTable(new TextDecoder().decode(await allBytes(content, LIMITS.csvBytes)));
   if (!table) return [];
-  const { columns, rows } = table;
+  const { columns } = table;
+  // Rows of totals or units have no date.
+  const rows = table.rows.filter(
+    (row) => /\p{Nd}/u.test(row[columns.date] ?? '') || isActivityFile(row[columns.file] ?? ''),
+  );
+  const measures = [columns.distanceM, columns.movingS, columns.elevGainM, columns.energyKcal];
+  const readNumber = createNumberReader(rows.flatMap((row) => measures.map((i) => row[i] ?? '')));
   const order = dayOrderOf(rows.map((row) => row[columns.date] ?? ''));
   const read = [];
   for (const row of rows) {
     await pause();
-    read.push(readRow(row, columns, order));
+    read.push(readRow(row, columns, order, readNumber));
   }
   return read;
 }
@@ -61,15 +67,20 @@ function readTable(text: string): { columns: Columns; rows: string[][] } | null 
   return null;
 }
 
-function readRow(row: string[], columns: Columns, order: DayOrder): StravaRow {
+function readRow(
+  row: string[],
+  columns: Columns,
+  order: DayOrder,
+  readNumber: (text: string) => number,
+): StravaRow {
   const text = (column: keyof Columns) => row[columns[column]] ?? '';
   const number = (column: keyof Columns) => readNumber(text(column));
   const label = sportNamed(text('type'));
   const when = cleanName(text('date')) ?? '';
 
   function figures(): StravaRow['figures'] {
-    const start = readDate(when, order);
-    const elapsedS = number('elapsedS');
+    const start = readDate(when.normalize('NFKC'), order);
+    const elapsedS = readWholeNumber(text('elapsedS'));
     if (!namesASport(label))
       return `its sport, "${cleanName(text('type')) ?? ''}", is not one we know`;
     if (!Number.isFinite(start))
@@ -78,11 +89,11 @@ function readRow(row: string[], columns: Columns, order: DayOrder): StravaRow {
       return 'the list does not say whether its distance is in kilometres or miles';
     if (!(elapsedS > 0)) return 'it has no duration in seconds';
     if (text('distanceM') && !(number('distanceM') >= 0)) {
-      return `its distance, "${cleanName(text('distanceM'))}", is not a plain number`;
+      return `its distance, "${cleanName(text('distanceM'))}", could be read in more than one way`;
     }
     const device = {
       distanceM: known(number('distanceM')),
-      durationS: number('movingS') || elapsedS,
+      durationS: readWholeNumber(text('movingS')) || elapsedS,
       energyKcal: known(number('energyKcal')),
       elevGainM: known(number('elevGainM')),
     };
