@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { editSchema } from '../library/records';
+import type { RecordingFacts } from '../workout/recording';
 import { SPORTS } from '../workout/sport';
 
 /** Raised whenever an older app would misread a backup. */
@@ -41,4 +42,6 @@ export const entrySchema = v.object({
 });
 
 export type Manifest = v.InferOutput<typeof manifestSchema>;
-export type Entry = v.InferOutput<typeof entrySchema>;
+export type Entry = Omit<v.InferOutput<typeof entrySchema>, 'recorded'> & {
+  recorded: RecordingFacts;
+};

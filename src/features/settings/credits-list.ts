@@ -2,7 +2,7 @@ export const CREDITS: [work: string, use: string][] = [
   ['Natural Earth', 'The world map. Public domain.'],
   [
     '© OpenStreetMap contributors',
-    'The street maps that you add, in the schema of Protomaps or OpenMapTiles. Open Database License.',
+    'The street maps that you add, built by Protomaps or © OpenMapTiles. Open Database License.',
   ],
   ['Archivo', 'Type, © The Archivo Project Authors. SIL Open Font License 1.1.'],
   ['Noto Sans', 'Some letters on the map, © Google LLC. SIL Open Font License 1.1.'],

@@ -18,17 +18,20 @@ export const startFile: SharingPlatform['startFile'] = (name, mimeType) => {
   const file = new File(folder, name);
   file.create({ intermediates: true, overwrite: true });
   const handle = file.open();
-  const discard = () => {
-    handle.close();
-    if (file.exists) file.delete();
+  let open = true;
+  const close = () => {
+    if (open) handle.close();
+    open = false;
   };
   return {
     write: (bytes) => handle.writeBytes(bytes),
     async save() {
-      handle.close();
+      close();
       await shareAsync(file.uri, { mimeType });
-      discard();
     },
-    discard,
+    discard() {
+      close();
+      if (file.exists) file.delete();
+    },
   };
 };

@@ -7,6 +7,7 @@ export interface FileInProgress {
   write(bytes: Uint8Array): void;
   /** Finishes the file and hands it to the user to keep. */
   save(): Promise<void>;
+  /** Frees the app's own copy. Always call it, saved or not. */
   discard(): void;
 }
 
