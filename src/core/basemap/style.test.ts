@@ -1,15 +1,12 @@
 import { readFileSync } from 'node:fs';
-import { VectorTile } from '@mapbox/vector-tile';
 import {
   createExpression,
   featureFilter,
   validateStyleMin,
 } from '@maplibre/maplibre-gl-style-spec';
-import { PbfReader } from 'pbf';
-import { PMTiles } from 'pmtiles';
 import { describe, expect, it } from 'vitest';
 import { hasRealData, realData } from '../../../test/real-data';
-import { mercatorX, mercatorY } from '../geo/mercator';
+import { openArchive, readTile, tileOf, WORLD_FILE } from '../../../test/vector-tiles';
 import { READABLE_NAME } from './labels';
 import { mapCredit } from './street-map';
 import { basemapStyle } from './style';
@@ -25,21 +22,11 @@ const mapOf = (schema) => ({
   tiles: `pmtiles://${schema}/{z}/{x}/{y}`,
 });
 
-function openArchive(path) {
-  const bytes = readFileSync(path);
-  const getBytes = async (at, length) => ({
-    data: new Uint8Array(bytes.subarray(at, at + length)).buffer,
-  });
-  return new PMTiles({ getKey: () => path, getBytes });
-}
-
 /** The features that each of the style's layers selects from the tile at a place. */
 async function drawnAt(archive, style, [lat, lon, zoom]) {
-  const [x, y] = [mercatorX(lon), mercatorY(lat)].map((unit) => Math.floor(unit * 2 ** zoom));
-  const { layers } = new VectorTile(new PbfReader((await archive.getZxy(zoom, x, y)).data));
+  const featuresOf = await readTile(archive, tileOf(lat, lon, zoom));
   const entries = style.layers.map((layer) => {
-    const source = layers[layer['source-layer']];
-    const features = Array.from({ length: source?.length ?? 0 }, (_, i) => source.feature(i));
+    const features = featuresOf(layer['source-layer']);
     const { filter } = featureFilter(layer.filter, 'filter');
     return [layer.id, features.filter((feature) => filter({ zoom }, feature))];
   });
@@ -82,16 +69,15 @@ it('credits OpenStreetMap only where a street map is drawn', () => {
 });
 
 describe('the bundled world', () => {
-  const path = 'assets/basemap/world.pmtiles';
   const style = basemapStyle(bundled, []);
 
   it('is under 25 MB and ends at the zoom that the style expects', async () => {
-    expect(readFileSync(path).length).toBeLessThan(25e6);
-    expect((await openArchive(path).getHeader()).maxZoom).toBe(style.sources.world.maxzoom);
+    expect(readFileSync(WORLD_FILE).length).toBeLessThan(25e6);
+    expect((await openArchive(WORLD_FILE).getHeader()).maxZoom).toBe(style.sources.world.maxzoom);
   });
 
   it('has land, lakes, rivers, borders, towns, roads and names around Zürich', async () => {
-    const drawn = await drawnAt(openArchive(path), style, [47.4, 8.55, 7]);
+    const drawn = await drawnAt(openArchive(WORLD_FILE), style, [47.4, 8.55, 7]);
     for (const layer of ['land', 'lakes', 'rivers', 'borders', 'urban', 'roads']) {
       expect(drawn[`world-${layer}`].length, layer).toBeGreaterThan(0);
     }

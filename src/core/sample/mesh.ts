@@ -43,6 +43,7 @@ export function* createMesh(
     ...countrySpots(radiusM, random).filter(onLand),
     ...shore,
   ];
+  yield;
   const nodes: Node[] = [];
   for (const spot of spots) {
     const { x, y } = spot;

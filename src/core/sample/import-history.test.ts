@@ -1,0 +1,36 @@
+import { expect, it } from 'vitest';
+import { generateHistory } from './history';
+import { importHistory } from './import-history';
+
+const history = generateHistory({ seed: 1, workouts: 45, points: 9000, until: Date.UTC(2026, 0) });
+
+async function run({ cancelAfter = Infinity } = {}) {
+  const controller = new AbortController();
+  const [stored, progress] = [[], []];
+  const report = await importHistory(history, {
+    signal: controller.signal,
+    onProgress: (latest) => progress.push(latest),
+    pause: async () => {},
+    async commit({ put }) {
+      stored.push(...put.map(({ summary }) => summary));
+      if (stored.length >= cancelAfter) controller.abort();
+    },
+  });
+  return { report, stored, progress };
+}
+
+it('stores every workout once, newest first, marked as a sample', async () => {
+  const { report, stored, progress } = await run();
+  expect(stored.map(({ start }) => start)).toEqual(
+    [...history].map(({ start }) => start).reverse(),
+  );
+  expect(new Set(stored.map(({ recorded }) => recorded.origin))).toEqual(new Set(['sample']));
+  expect(progress.at(-1)).toMatchObject({ workouts: 45, fraction: 1 });
+  expect(report).toMatchObject({ added: 45, cancelled: false });
+});
+
+it('reports what was stored before it was cancelled', async () => {
+  const { report, stored } = await run({ cancelAfter: 1 });
+  expect(stored.length).toBeLessThan(45);
+  expect(report).toMatchObject({ added: stored.length, cancelled: true });
+});
