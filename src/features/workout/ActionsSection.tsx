@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import Clapperboard from 'lucide-react-native/icons/clapperboard';
+import Download from 'lucide-react-native/icons/download';
+import Trash from 'lucide-react-native/icons/trash';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPORT_NAMES } from '@/core/library/format';
+import { workoutTitle } from '@/core/library/workout-title';
+import type { Sport } from '@/core/workout/sport';
+import type { Workout } from '@/core/workout/workout';
+import { exportGpx } from '@/state/export';
+import { editWorkout } from '@/state/library';
+import { showNotice } from '@/state/notice';
+import { Button } from '@/ui/Button';
+import { ChoiceList } from '@/ui/ChoiceList';
+import { goBack } from '@/ui/PageHeader';
+import { Row } from '@/ui/Row';
+import { Section } from '@/ui/Section';
+import { Sheet } from '@/ui/Sheet';
+import { SPORT_ICONS } from '@/ui/sport-icons';
+import { SwitchRow } from '@/ui/SwitchRow';
+import { Text } from '@/ui/Text';
+import { SPACE } from '@/ui/theme';
+
+export function CreateVideoButton({ workout: { id } }: { workout: Workout }) {
+  const open = () => router.push({ pathname: '/video', params: { id } });
+  return <Button icon={Clapperboard} label="Create Video" onPress={open} />;
+}
+
+export function ActionsSection({ workout }: { workout: Workout }) {
+  const [choosingType, setChoosingType] = useState(false);
+  const { type, typeGuessed, recorded, recordingIds } = workout;
+  const chooseType = (chosen: Sport) => {
+    setChoosingType(false);
+    void editWorkout(workout, { type: chosen });
+  };
+  return (
+    <Section title="Manage">
+      <Row
+        icon={SPORT_ICONS[type]}
+        label="Change type"
+        detail={SPORT_NAMES[type] + (typeGuessed ? ', guessed from its speed' : '')}
+        onPress={() => setChoosingType(true)}
+      />
+      <SwitchRow
+        icon={Trophy}
+        label="Exclude from records"
+        detail="It still counts in totals and on the map"
+        value={workout.excluded}
+        onChange={(excluded) => editWorkout(workout, { excluded })}
+      />
+      {workout.route && (
+        <Row
+          icon={Download}
+          label="Export as GPX"
+          detail="The whole route, privacy zones included"
+          onPress={() => exportGpx(workout)}
+        />
+      )}
+      <Row icon={Trash} tone="danger" label="Remove workout" onPress={() => remove(workout)} />
+      <Text variant="caption" tone="muted" style={styles.source}>
+        From {recorded.source}
+        {recordingIds.length > 1 && `, the best of ${recordingIds.length} recordings`}
+      </Text>
+      {choosingType && (
+        <Sheet title="Change type" onClose={() => setChoosingType(false)}>
+          <ChoiceList label="Type" names={SPORT_NAMES} value={type} onChoose={chooseType} />
+        </Sheet>
+      )}
+    </Section>
+  );
+}
+
+async function remove(workout: Workout): Promise<void> {
+  if (!(await editWorkout(workout, { removed: true }))) return;
+  goBack();
+  showNotice({
+    message: `Removed ${workoutTitle(workout)}.`,
+    action: { label: 'Undo', run: () => editWorkout(workout, { removed: false }) },
+  });
+}
+
+const styles = StyleSheet.create({ source: { paddingTop: SPACE.m } });

@@ -1,0 +1,35 @@
+import { quantityText } from '@/core/library/format';
+import { effortName, effortRank } from '@/core/statistics/best-efforts';
+import type { Workout } from '@/core/workout/workout';
+import { useLibrary } from '@/state/library';
+import { useFormat } from '@/state/preferences';
+import { Figure } from '@/ui/Figure';
+import { Row } from '@/ui/Row';
+import { Section } from '@/ui/Section';
+
+export function EffortsSection({ workout }: { workout: Workout }) {
+  const format = useFormat();
+  const workouts = useLibrary((library) => library.workouts);
+  const efforts = workout.route?.bestEfforts ?? [];
+  if (efforts.length === 0) return null;
+  return (
+    <Section title="Best efforts">
+      {efforts.map(({ distanceM, seconds }) => {
+        const place = effortRank(workouts, workout, distanceM);
+        const pace = quantityText(format.pace(distanceM / seconds, workout.type));
+        const rank = place
+          ? `No. ${format.count(place.rank)} of ${format.count(place.of)} all time`
+          : 'Not ranked';
+        return (
+          <Row key={distanceM} label={effortName(distanceM)} detail={`${pace} · ${rank}`}>
+            <Figure
+              variant="figureSmall"
+              tone={place?.rank === 1 ? 'accent' : 'text'}
+              quantity={format.duration(seconds)}
+            />
+          </Row>
+        );
+      })}
+    </Section>
+  );
+}

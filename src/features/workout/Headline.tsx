@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+import { SPORT_NAMES } from '@/core/library/format';
+import { LIMITS } from '@/core/workout/limits';
+import type { Workout } from '@/core/workout/workout';
+import { useFormat } from '@/state/preferences';
+import { Figure } from '@/ui/Figure';
+import { SPORT_ICONS } from '@/ui/sport-icons';
+import { Text } from '@/ui/Text';
+import { SPACE, useColors } from '@/ui/theme';
+
+/** What, when, the five figures, and whatever qualifies them. */
+export function Headline({ workout }: { workout: Workout }) {
+  const { type, start, distanceM, durationS } = workout;
+  const format = useFormat();
+  const colors = useColors();
+  const Icon = SPORT_ICONS[type];
+  const sport = SPORT_NAMES[type] + (workout.typeGuessed ? ' (guessed)' : '');
+  const large = { variant: 'figureLarge', style: styles.half } as const;
+  return (
+    <View style={styles.headline}>
+      <View style={styles.when}>
+        <Icon size={18} color={colors.accent} />
+        <Text variant="label" style={styles.words}>
+          {[sport, format.date(start), format.time(start)].join(' · ')}
+        </Text>
+      </View>
+      <View style={styles.figures}>
+        <Figure {...large} label="Distance" quantity={format.distance(distanceM)} />
+        <Figure {...large} label="Duration" quantity={format.duration(durationS)} />
+      </View>
+      <View style={styles.figures}>
+        <Figure
+          style={styles.third}
+          label={type === 'cycling' ? 'Average speed' : 'Average pace'}
+          quantity={format.pace(distanceM / durationS, type)}
+        />
+        <Figure
+          style={styles.third}
+          label="Elevation gain"
+          quantity={format.height(workout.elevGainM)}
+        />
+        <Figure
+          style={styles.third}
+          label="Calories"
+          quantity={format.energy(workout.energyKcal)}
+        />
+      </View>
+      {caveatsOf(workout).map((caveat) => (
+        <Text key={caveat} variant="caption" tone="muted">
+          {caveat}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+function caveatsOf({ recorded, excluded, type, distanceM, durationS }: Workout): string[] {
+  const tooFast = distanceM > LIMITS[type].averageMps * durationS;
+  return [
+    recorded.origin === 'sample' && 'Sample: a generated workout.',
+    recorded.partial &&
+      'Partial: the file was damaged or cut short, and this is what could be read.',
+    excluded && 'Excluded from records.',
+    tooFast &&
+      `Too fast for a ${SPORT_NAMES[type].toLowerCase()}, so it sets no pace record. You can change its type below.`,
+  ].filter((caveat) => typeof caveat === 'string');
+}
+
+const styles = StyleSheet.create({
+  headline: { gap: SPACE.s },
+  when: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  words: { flexShrink: 1 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.s },
+  half: { minWidth: '50%', paddingRight: SPACE.s },
+  third: { minWidth: '33.3%', paddingRight: SPACE.s },
+});

@@ -1,0 +1,20 @@
+import RouteOff from 'lucide-react-native/icons/route-off';
+import type { Workout } from '@/core/workout/workout';
+import { Row } from '@/ui/Row';
+
+export function NoRoute({ workout }: { workout: Workout }) {
+  const { routePending, indoor } = workout.recorded;
+  if (routePending) {
+    return (
+      <Row icon={RouteOff} label="Route not read from Health yet" detail="It will appear here." />
+    );
+  }
+  const kind = indoor ? 'An indoor or virtual workout' : 'It';
+  return (
+    <Row
+      icon={RouteOff}
+      label="No GPS route"
+      detail={`${kind} counts in your totals, but is not on the map.`}
+    />
+  );
+}

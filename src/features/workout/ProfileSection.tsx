@@ -1,0 +1,98 @@
+import { router } from 'expo-router';
+import Lock from 'lucide-react-native/icons/lock';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { profileOf, type Profile } from '@/core/analysis/profile';
+import { distanceScale } from '@/core/analysis/totals';
+import { routeColorer } from '@/core/heat/colors';
+import { quantityText } from '@/core/library/format';
+import type { MeasuredRoute } from '@/core/route/measured-route';
+import type { Workout } from '@/core/workout/workout';
+import { useAccess } from '@/state/entitlement';
+import { useFormat } from '@/state/preferences';
+import { Chart } from '@/ui/chart/Chart';
+import { Figure } from '@/ui/Figure';
+import { Row } from '@/ui/Row';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { useColors } from '@/ui/theme';
+import type { Cursor } from './cursor';
+import { CHART_HEIGHT, profileOption } from './profile-chart';
+import { ProfileCursor } from './ProfileCursor';
+import { useColorScale } from './useColorScale';
+
+interface Props {
+  workout: Workout;
+  /** Null while it is being read. */
+  route: MeasuredRoute | null;
+  cursor: Cursor;
+}
+
+export function ProfileSection({ workout, route, cursor }: Props) {
+  const format = useFormat();
+  const profile = useMemo(() => route && profileOf(route), [route]);
+  const climb = workout.route?.steepestClimb;
+  const descent = workout.route?.fastestDescent;
+  return (
+    <Section title="Elevation">
+      {!route && <View aria-busy style={{ height: CHART_HEIGHT }} />}
+      {route && !profile && <Text tone="muted">This recording has no altitude.</Text>}
+      {route && profile && <ProfileChart {...{ workout, route, profile, cursor }} />}
+      {climb && (
+        <Row label="Steepest climb" detail={`${quantityText(format.height(climb.gainM))} up`}>
+          <Figure variant="figureSmall" quantity={format.gradient(climb.pct)} />
+        </Row>
+      )}
+      {descent && (
+        <Row label="Fastest descent" detail="Held for 10 seconds">
+          <Figure variant="figureSmall" quantity={format.speed(descent.mps)} />
+        </Row>
+      )}
+    </Section>
+  );
+}
+
+function ProfileChart({
+  workout,
+  route,
+  profile,
+  cursor,
+}: Props & { route: MeasuredRoute; profile: Profile }) {
+  const format = useFormat();
+  const colors = useColors();
+  const { advancedProfile } = useAccess();
+  const scale = useColorScale(workout, 'slope');
+  const { type } = workout;
+  const lengthM = route.distanceM[route.length - 1] * distanceScale(route, workout.distanceM);
+  const option = useMemo(() => {
+    const slopeColor = advancedProfile ? routeColorer(scale, type) : null;
+    return profileOption(profile, lengthM, { format, colors, slopeColor });
+  }, [profile, lengthM, format, colors, advancedProfile, scale, type]);
+
+  const [lowest, highest] = [profile.lowest, profile.highest].map(
+    ({ share, altitudeM }) =>
+      `${quantityText(format.height(altitudeM))} at ${quantityText(format.distance(share * lengthM))}`,
+  );
+  const chart = (
+    <Chart
+      option={option}
+      height={CHART_HEIGHT}
+      label={`Elevation profile. Lowest ${lowest}, highest ${highest}.`}
+    />
+  );
+  return advancedProfile ? (
+    <ProfileCursor {...{ route, profile, cursor, lengthM }} sport={type}>
+      {chart}
+    </ProfileCursor>
+  ) : (
+    <>
+      {chart}
+      <Row
+        icon={Lock}
+        label="Advanced profile"
+        detail="Slope colours, and a cursor that follows the route, with Pro"
+        onPress={() => router.push('/paywall')}
+      />
+    </>
+  );
+}

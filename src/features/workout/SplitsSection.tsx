@@ -1,0 +1,81 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { splitsOf, type Split } from '@/core/analysis/splits';
+import { distanceScale } from '@/core/analysis/totals';
+import { quantityText } from '@/core/library/format';
+import type { MeasuredRoute } from '@/core/route/measured-route';
+import type { Workout } from '@/core/workout/workout';
+import { useFormat } from '@/state/preferences';
+import { Button } from '@/ui/Button';
+import { Figure } from '@/ui/Figure';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { SLANT, SPACE, useColors } from '@/ui/theme';
+
+const SHOWN_AT_FIRST = 12;
+const SHOWN_PER_PRESS = 100;
+
+const speedOf = ({ distanceM, seconds }: Split) => (seconds > 0 ? distanceM / seconds : 0);
+
+export function SplitsSection({ workout, route }: { workout: Workout; route: MeasuredRoute }) {
+  const format = useFormat();
+  const colors = useColors();
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  const { metresPerUnit, units } = format;
+  const splits = useMemo(
+    () => splitsOf(route, metresPerUnit, distanceScale(route, workout.distanceM)),
+    [route, metresPerUnit, workout.distanceM],
+  );
+  if (splits.length < 2) return null;
+
+  const isWhole = (split: Split) => metresPerUnit - split.distanceM < 1;
+  const fastestMps = splits
+    .filter(isWhole)
+    .reduce((most, split) => Math.max(most, speedOf(split)), 0);
+  const more = Math.min(SHOWN_PER_PRESS, splits.length - shown);
+  return (
+    <Section title={`Splits per ${units}`}>
+      <View role="list" aria-label="Splits">
+        {splits.slice(0, shown).map((split, k) => {
+          const mps = speedOf(split);
+          const name = isWhole(split)
+            ? format.count(k + 1)
+            : format.distance(split.distanceM).value;
+          const pace = format.pace(mps, workout.type);
+          const sign = (split.riseM ?? 0) >= 0.5 ? '+' : '';
+          const rise = sign + quantityText(format.height(split.riseM)).replace('-', '−');
+          const bar = {
+            width: `${100 * Math.min(1, mps / fastestMps || 0)}%`,
+            backgroundColor: mps === fastestMps ? colors.accent : colors.rule,
+          } as const;
+          return (
+            <View key={k} accessible role="listitem" style={styles.split}>
+              <Text variant="label" tone="muted" style={styles.name}>
+                {name}
+              </Text>
+              <Figure variant="figureSmall" quantity={pace} style={styles.pace} />
+              <View style={styles.room}>
+                <View style={[styles.bar, bar]} />
+              </View>
+              <Text variant="label" tone="muted" style={styles.rise}>
+                {rise}
+              </Text>
+            </View>
+          );
+        })}
+      </View>
+      {more > 0 && (
+        <Button kind="quiet" label={`Show ${more} more`} onPress={() => setShown(shown + more)} />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  split: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, paddingVertical: 3 },
+  name: { minWidth: 32 },
+  pace: { minWidth: 80 },
+  room: { flex: 1 },
+  bar: { height: 12, ...SLANT },
+  rise: { minWidth: 52, textAlign: 'right' },
+});

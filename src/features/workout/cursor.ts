@@ -1,0 +1,9 @@
+import { createStore, type StoreApi } from 'zustand';
+
+/**
+ * The profile's cursor, as a share of the route's length. It is kept outside React's tree, so that
+ * a drag redraws the cursor and its marker and nothing else.
+ */
+export type Cursor = StoreApi<{ share: number }>;
+
+export const createCursor = (): Cursor => createStore(() => ({ share: 0 }));
