@@ -6,6 +6,8 @@ import type { Descent } from '../workout/summary';
 
 const HELD_MS = 10_000;
 const DESCENT_GRADE = -0.03;
+/** Noisy altitude must slope further before it is surely a descent. */
+const SLOPE_DOUBT_PCT_PER_NOISE_M = 1;
 /** Acceleration is judged between stretches this long, over which a receiver's scatter evens out. */
 const STRETCH_MS = 3000;
 /** Any change of speed may take this long less than it seems to. */
@@ -19,6 +21,9 @@ const ABOVE_DEVICE_SPEED = 1.05;
 export function fastestDescent(route: MeasuredRoute, sport: Sport): Descent | null {
   const { time, distanceM, altitudeM } = route;
   const { topMps, accelerationMps2 } = LIMITS[sport];
+  const steepEnoughPct =
+    100 * DESCENT_GRADE - SLOPE_DOUBT_PCT_PER_NOISE_M * Math.max(0, route.altitudeNoiseM - 1);
+  const tooFast = tooFastTest(route, topMps);
   let best = { mps: 0, middle: 0 };
   for (const span of route.altitudeSpans) {
     const [from, to] = span;
@@ -30,7 +35,7 @@ export function fastestDescent(route: MeasuredRoute, sport: Sport): Descent | nu
       if (1000 * run <= best.mps * ms || ms < HELD_MS) continue;
       if (altitudeM[last] - altitudeM[first] > DESCENT_GRADE * run) continue;
       const middle = (first + last) >> 1;
-      if (route.slopePct[middle] > 100 * DESCENT_GRADE) continue;
+      if (route.slopePct[middle] > steepEnoughPct || tooFast(time[middle])) continue;
       const mps = Math.min((1000 * run) / ms, ABOVE_DEVICE_SPEED * deviceSpeed(route, first, last));
       if (mps > best.mps && mps <= topMps && isSteady(route, span, first, last, accelerationMps2)) {
         best = { mps, middle };
@@ -38,6 +43,21 @@ export function fastestDescent(route: MeasuredRoute, sport: Sport): Descent | nu
     }
   }
   return best.mps > 0 ? { mps: best.mps, ...positionAt(route, best.middle) } : null;
+}
+
+/**
+ * Whether a time, asked in ascending order, is near one when the sport's ceiling was passed.
+ * Otherwise every lift in a shuttle would leave a record just under the ceiling.
+ */
+function tooFastTest({ time, speedMps, length }: MeasuredRoute, topMps: number) {
+  let seen = 0;
+  let latest = -Infinity;
+  return (now: number) => {
+    for (; seen < length && time[seen] <= now + CATCH_UP_MS; seen++) {
+      if (speedMps[seen] > topMps) latest = time[seen];
+    }
+    return latest >= now - CATCH_UP_MS;
+  };
 }
 
 /** The highest that the device reported; infinite where it reported none. */

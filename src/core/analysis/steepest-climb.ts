@@ -1,35 +1,44 @@
 import { positionAt, type MeasuredRoute } from '../route/measured-route';
-import { indexAt } from '../route/series';
+import { indexAt, sampledMedian } from '../route/series';
 import { LIMITS } from '../workout/limits';
 import type { Sport } from '../workout/sport';
 import type { Climb } from '../workout/summary';
+import { phantomTest } from './phantom-hills';
 
 const CLIMB_M = 200;
 /** Anything gentler is level ground. */
 const MIN_GRADE = 0.01;
+/** A step this long, and this many ordinary ones, may have cut the hairpins off a climb. */
+const GAP = { metres: 60, steps: 8 };
 
 /** The steepest 200 m of continuous altitude that was climbed at a human rate. */
 export function steepestClimb(route: MeasuredRoute, sport: Sport): Climb | null {
-  const { distanceM, altitudeM, movingS } = route;
+  const { distanceM, altitudeM, movingS, length } = route;
   const { verticalMps, grade: maxGrade } = LIMITS[sport];
+  const usualStepM = sampledMedian(1, length, (i) => distanceM[i] - distanceM[i - 1]);
+  const gapM = Math.max(GAP.metres, GAP.steps * usualStepM);
+  const isPhantom = phantomTest(route);
+
   let best = { grade: MIN_GRADE, first: 0, last: 0 };
   for (const [from, to] of route.altitudeSpans) {
     let first = from;
     for (let last = from + 1; last < to; last++) {
-      while (distanceM[last] - distanceM[first + 1] >= CLIMB_M) first++;
-      const run = distanceM[last] - distanceM[first];
+      const here = distanceM[last];
+      if (here - distanceM[last - 1] > gapM) first = last;
+      while (first < last && here - distanceM[first + 1] >= CLIMB_M) first++;
+      const run = here - distanceM[first];
       const rise = altitudeM[last] - altitudeM[first];
       if (run < CLIMB_M || rise <= best.grade * run || rise > maxGrade * run) continue;
-      if (rise <= verticalMps * (movingS[last] - movingS[first]))
-        best = { grade: rise / run, first, last };
+      const seconds = movingS[last] - movingS[first];
+      if (rise > verticalMps * seconds || isPhantom(from, first, last)) continue;
+      best = { grade: rise / run, first, last };
     }
   }
+
   const { grade, first, last } = best;
   if (last === 0) return null;
   const middle = indexAt(distanceM, (distanceM[first] + distanceM[last]) / 2);
-  return {
-    pct: 100 * grade,
-    gainM: altitudeM[last] - altitudeM[first],
-    ...positionAt(route, middle),
-  };
+  const gainM = altitudeM[last] - altitudeM[first];
+  return { pct: 100 * grade, gainM, ...positionAt(route, middle) };
 }
+

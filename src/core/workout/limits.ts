@@ -16,7 +16,7 @@ interface Limits {
 
 export const LIMITS: Record<Sport, Limits> = {
   cycling: { averageMps: 17, topMps: 33, accelerationMps2: 1, verticalMps: 0.6, grade: 0.45 },
-  running: { averageMps: 7, topMps: 10, accelerationMps2: 0.35, verticalMps: 0.7, grade: 1 },
+  running: { averageMps: 7, topMps: 10, accelerationMps2: 0.35, verticalMps: 0.6, grade: 1 },
   walking: { averageMps: 3.5, topMps: 5, accelerationMps2: 0.15, verticalMps: 0.45, grade: 1 },
   hiking: { averageMps: 3.5, topMps: 5, accelerationMps2: 0.15, verticalMps: 0.45, grade: 1 },
 };
