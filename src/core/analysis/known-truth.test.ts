@@ -176,6 +176,23 @@ describe.each([1, 10])('a fix every %i s', (everyS) => {
     expect(Math.abs(peaks[10] - 10)).toBeLessThan(1.5);
   });
 
+  test('through that wander the ramp is the steepest climb, even at an unchanging speed', () => {
+    for (let seed = 1; seed <= 20; seed++) {
+      const legs = [flat(2000, 1.4), { metres: 300, mps: 1.4, pct: 10 }, flat(2000, 1.4)];
+      const { route } = summaryOf(routeOf(legs, { everyS, seed, altitudeNoiseM: 3 }), 'walking');
+      expect(Math.abs(route.steepestClimb.pct - 10)).toBeLessThan(3);
+      expect(metresApart(route.steepestClimb, placeAlong(2150))).toBeLessThan(100);
+    }
+  });
+
+  test('hills that satellites invent, and that are run at full speed, set no record', () => {
+    const points = routeOf([flat(8000, 3)], { everyS, altitudeNoiseM: 1.5 });
+    points.altitudeM.forEach((altitude, i) => {
+      points.altitudeM[i] = altitude + 15 * Math.sin((i * everyS) / 28);
+    });
+    expect(summaryOf(points, 'running').route.steepestClimb?.pct ?? 0).toBeLessThanOrEqual(6);
+  });
+
   test.each([
     ['across the antimeridian', { from: { lat: -16.8, lon: 179.97 } }],
     ['across it westwards', { from: { lat: 65, lon: -179.95 }, bearing: 270 }],

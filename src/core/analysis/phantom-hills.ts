@@ -25,8 +25,9 @@ export function phantomTest(route: MeasuredRoute) {
     const around = altitudeAt(distanceM[i] - BEND_REACH_M) + altitudeAt(distanceM[i] + BEND_REACH_M);
     return Math.abs(around - 2 * altitudeM[i]);
   };
-  const wanderM =
-    route.altitudeNoiseM < SATELLITE_NOISE_M ? 0 : STANDS_OUT * sampledMedian(0, length, bendAt);
+  const noiseM = route.altitudeNoiseM;
+  // Bends as small as the noise are what smoothing leaves of it, and make no hills.
+  const wanderM = noiseM < SATELLITE_NOISE_M ? 0 : STANDS_OUT * (sampledMedian(0, length, bendAt) - noiseM);
   const hasDeviceSpeed = deviceSpeedMps.some((mps) => mps > 0);
   const speedMps = hasDeviceSpeed ? deviceSpeedMps : route.speedMps;
   let usualMps: number | undefined;
