@@ -22,12 +22,14 @@ export function phantomTest(route: MeasuredRoute) {
   const { distanceM, altitudeM, deviceSpeedMps, length } = route;
   const altitudeAt = (metres: number) => altitudeM[indexAt(distanceM, metres)];
   const bendAt = (i: number) => {
-    const around = altitudeAt(distanceM[i] - BEND_REACH_M) + altitudeAt(distanceM[i] + BEND_REACH_M);
+    const around =
+      altitudeAt(distanceM[i] - BEND_REACH_M) + altitudeAt(distanceM[i] + BEND_REACH_M);
     return Math.abs(around - 2 * altitudeM[i]);
   };
   const noiseM = route.altitudeNoiseM;
   // Bends as small as the noise are what smoothing leaves of it, and make no hills.
-  const wanderM = noiseM < SATELLITE_NOISE_M ? 0 : STANDS_OUT * (sampledMedian(0, length, bendAt) - noiseM);
+  const wanderM =
+    noiseM < SATELLITE_NOISE_M ? 0 : STANDS_OUT * (sampledMedian(0, length, bendAt) - noiseM);
   const hasDeviceSpeed = deviceSpeedMps.some((mps) => mps > 0);
   const speedMps = hasDeviceSpeed ? deviceSpeedMps : route.speedMps;
   let usualMps: number | undefined;
@@ -38,7 +40,8 @@ export function phantomTest(route: MeasuredRoute) {
     const settling = from > 0 && distanceM[first] - distanceM[from] < SETTLING_M;
     if (!settling && riseM >= wanderM) return false;
     usualMps ??= sampledMedian(0, length, (i) => speedMps[i]);
-    const speedAt = (k: number) => speedMps[first + Math.round(((last - first) * k) / (SPEEDS - 1))];
+    const speedAt = (k: number) =>
+      speedMps[first + Math.round(((last - first) * k) / (SPEEDS - 1))];
     return sampledMedian(0, SPEEDS, speedAt) > UNSLOWED_SHARE * usualMps;
   };
 }

@@ -41,4 +41,3 @@ export function steepestClimb(route: MeasuredRoute, sport: Sport): Climb | null 
   const gainM = altitudeM[last] - altitudeM[first];
   return { pct: 100 * grade, gainM, ...positionAt(route, middle) };
 }
-

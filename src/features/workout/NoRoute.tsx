@@ -1,8 +1,14 @@
 import RouteOff from 'lucide-react-native/icons/route-off';
+import { useEffect, useEffectEvent } from 'react';
 import type { Workout } from '@/core/workout/workout';
+import { retryHealthRoute } from '@/state/health';
 import { Row } from '@/ui/Row';
 
 export function NoRoute({ workout }: { workout: Workout }) {
+  // A watch can deliver its route to Health long after the workout.
+  const retry = useEffectEvent(() => void retryHealthRoute(workout));
+  useEffect(() => retry(), []);
+
   const { routePending, indoor } = workout.recorded;
   if (routePending) {
     return (

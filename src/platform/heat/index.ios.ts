@@ -26,7 +26,7 @@ export const openHeat: OpenHeat = () => {
     engine: new HeatEngine({
       readTracks: async (ids) => (await openStore()).readTracks(ids),
       readBatch: 300,
-pause: yieldToUi,
+      pause: yieldToUi,
       publish,
       withdraw: (url) => new File(url).delete(),
     }),
