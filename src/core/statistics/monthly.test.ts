@@ -29,6 +29,12 @@ test("a month's pace is its time over its distance, not the mean of its paces", 
   expect(allTime).toBeCloseTo(0.35, 12);
 });
 
+test('rides average their speeds, as they are shown', () => {
+  const rides = runs.map((each) => ({ ...each, type: 'cycling', durationS: 1200 }));
+  const { byMonth, allTime } = monthlyPace(rides, 'cycling');
+  expect([...byMonth.values(), allTime]).toEqual([5, 10, 7.5]);
+});
+
 test('pace leaves out other sports and whatever could set no record', () => {
   const others = [
     run('2024-04-11', 0, 3600),

@@ -41,11 +41,14 @@ export function pacedSports(workouts: Workout[]): Sport[] {
     .map(({ sport }) => sport);
 }
 
-/** Seconds per metre, of one sport: a month of rides and walks together has no meaningful pace. */
+/**
+ * Metres per second for rides and seconds per metre on foot, as each is shown, so that the all-time
+ * line is the mean of the points around it. Rides and walks together have no meaningful pace.
+ */
 export function monthlyPace(workouts: Workout[], sport: Sport): MonthlyAverages {
   return averages(paced(workouts, sport), (month) => {
     const { durationS, distanceM } = totalsOf(month);
-    return durationS / distanceM;
+    return sport === 'cycling' ? distanceM / durationS : durationS / distanceM;
   });
 }
 

@@ -9,7 +9,7 @@ import { setPreferences, useFormat, usePreferences } from '@/state/preferences';
 import { IconButton } from '@/ui/IconButton';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
-import { SPACE, useColors } from '@/ui/theme';
+import { SPACE, TYPE, useColors } from '@/ui/theme';
 import { PeriodSheet } from './PeriodSheet';
 
 /** The period between its arrows. Pressing it offers the other kinds of period. */
@@ -36,7 +36,11 @@ export function PeriodPicker() {
         style={[styles.current, stepped ? styles.betweenArrows : styles.alone]}
       >
         <View style={styles.words}>
-          <Text variant={detail ? 'tiny' : 'button'} maxFontSizeMultiplier={1.3}>
+          <Text
+            variant={detail ? 'tiny' : 'button'}
+            style={period === 'month' && styles.month}
+            maxFontSizeMultiplier={1.3}
+          >
             {title}
           </Text>
           {detail && (
@@ -57,7 +61,8 @@ const styles = StyleSheet.create({
   picker: { flexDirection: 'row', alignItems: 'center' },
   current: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2 },
   // Wide enough for any month or week, so that the arrows stay under the thumb.
-  betweenArrows: { minWidth: 102 },
+  betweenArrows: { minWidth: 96 },
   alone: { paddingHorizontal: SPACE.m, gap: SPACE.xs },
+  month: { fontSize: TYPE.label.fontSize, letterSpacing: 0 },
   words: { alignItems: 'center' },
 });

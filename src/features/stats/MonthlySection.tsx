@@ -65,22 +65,26 @@ function distanceMeasure(workouts: Workout[], format: Format): Measure {
 }
 
 function paceMeasure(workouts: Workout[], sport: Sport, format: Format): Measure {
-  const common = {
-    averages: monthlyPace(workouts, sport),
-    shape: 'line' as const,
-    write: (secondsPerMetre: number) => format.pace(1 / secondsPerMetre, sport),
-  };
-  const secondsPerUnit = (secondsPerMetre: number) => secondsPerMetre * format.metresPerUnit;
+  const averages = monthlyPace(workouts, sport);
   if (sport === 'cycling') {
-    const plot = (pace: number) => 3600 / secondsPerUnit(pace);
-    return { ...common, name: 'Ride speed', inverse: false, plot, writeTick: format.number };
+    return {
+      name: 'Ride speed',
+      averages,
+      shape: 'line',
+      inverse: false,
+      plot: (mps) => (mps * 3600) / format.metresPerUnit,
+      write: format.speed,
+      writeTick: format.number,
+    };
   }
   return {
-    ...common,
     name: `${SPORT_NAMES[sport]} pace`,
+    averages,
+    shape: 'line',
     inverse: true,
     // In minutes, so that the axis chooses round paces.
-    plot: (pace) => secondsPerUnit(pace) / 60,
+    plot: (secondsPerMetre) => (secondsPerMetre * format.metresPerUnit) / 60,
+    write: (secondsPerMetre) => format.pace(1 / secondsPerMetre, sport),
     writeTick: (minutes) => format.duration(minutes * 60).value,
   };
 }
