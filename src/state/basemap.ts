@@ -30,7 +30,10 @@ async function refresh(): Promise<void> {
   } catch (cause) {
     error = errorMessage(cause);
   }
-  useStore.setState({ streetMaps, error, style: basemapStyle(await bundled(), streetMaps) });
+  const style = basemapStyle(await bundled(), streetMaps);
+  // A new style makes every open map load afresh.
+  const unchanged = JSON.stringify(style) === JSON.stringify(useStore.getState().style);
+  useStore.setState(unchanged ? { error } : { streetMaps, error, style });
 }
 
 const open = onceUnlessFailed(() => inTurn(refresh));

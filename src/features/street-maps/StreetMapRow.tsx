@@ -1,5 +1,5 @@
 import MapIcon from 'lucide-react-native/icons/map';
-import Trash from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { mapCredit, type StreetMap } from '@/core/basemap/street-map';
 import { errorMessage } from '@/core/error-message';
