@@ -2,7 +2,6 @@ import { getRandomValues } from 'expo-crypto';
 import { useEffect, useMemo, useState } from 'react';
 import type { Position } from '@/core/geo/position';
 import {
-  activeZones,
   createPrivacy,
   PRIVACY_KEY,
   readPrivacy,
@@ -10,7 +9,6 @@ import {
   withZoneAt,
   withZoneRemoved,
   type Privacy,
-  type StoredZone,
   type Zone,
 } from '@/core/privacy/zones';
 import { save, useLibrary } from './library';
@@ -45,12 +43,6 @@ export function usePrivacy(enabled = true): { privacy: Privacy | null; unsaved: 
   }, [enabled, workouts, privacy]);
 
   return { privacy, unsaved: unsaved && !privacy };
-}
-
-/** Null while they are not known, or not `enabled`. */
-export function useZones(enabled = true): StoredZone[] | null {
-  const { privacy } = usePrivacy(enabled);
-  return useMemo(() => privacy && activeZones(privacy), [privacy]);
 }
 
 export function addZone(place: Position): Promise<boolean> {

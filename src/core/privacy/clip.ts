@@ -17,10 +17,19 @@ export function zoneCircles(zones: Zone[]): Circle[] {
   }));
 }
 
+export function circleLine({ x, y, radius }: Circle): TrackLine {
+  const angles = Array.from({ length: 65 }, (_, i) => (i * Math.PI) / 32);
+  return {
+    x: angles.map((angle) => x + radius * Math.cos(angle)),
+    y: angles.map((angle) => y + radius * Math.sin(angle)),
+    value: [],
+  };
+}
+
 /** What is left of the lines outside the circles. Apply it after simplifying, never before. */
 export function clipLines(lines: TrackLine[], circles: Circle[]): TrackLine[] {
   return lines.flatMap((line) => {
-    const spans = spansOutside(line.x, line.y, 0, line.x.length, circles);
+    const spans = spansOutside(line, circles);
     const parts = [];
     for (let i = 0; i < spans.length; i += 2) parts.push(sliceLine(line, spans[i], spans[i + 1]));
     return parts;
@@ -28,19 +37,13 @@ export function clipLines(lines: TrackLine[], circles: Circle[]): TrackLine[] {
 }
 
 /**
- * The parts of the line through vertices `[from, to)` that are outside every circle, as pairs of
+ * The parts of the line that are outside every circle, as pairs of
  * fractional vertex indexes. Segments are cut where they cross, however far away their vertices are.
  */
-export function spansOutside(
-  x: ArrayLike<number>,
-  y: ArrayLike<number>,
-  from: number,
-  to: number,
-  circles: Circle[],
-): number[] {
+function spansOutside({ x, y }: TrackLine, circles: Circle[]): number[] {
   const inside: [number, number][] = [];
-  for (const circle of circlesNear(x, y, from, to, circles)) {
-    for (let i = from; i < to - 1; i++) {
+  for (const circle of circlesNear(x, y, circles)) {
+    for (let i = 0; i < x.length - 1; i++) {
       const ax = x[i] - circle.x;
       const ay = y[i] - circle.y;
       const dx = x[i + 1] - x[i];
@@ -60,28 +63,22 @@ export function spansOutside(
   }
 
   const spans: number[] = [];
-  let reached = from;
+  let reached = 0;
   for (const [enter, leave] of inside.sort((a, b) => a[0] - b[0])) {
     if (enter > reached) spans.push(reached, enter);
     reached = Math.max(reached, leave);
   }
-  if (reached < to - 1) spans.push(reached, to - 1);
+  if (reached < x.length - 1) spans.push(reached, x.length - 1);
   return spans;
 }
 
 /** Those that reach the line's bounds, moved to its side of the antimeridian. */
-function circlesNear(
-  x: ArrayLike<number>,
-  y: ArrayLike<number>,
-  from: number,
-  to: number,
-  circles: Circle[],
-): Circle[] {
+function circlesNear(x: number[], y: number[], circles: Circle[]): Circle[] {
   let left = Infinity;
   let right = -Infinity;
   let top = Infinity;
   let bottom = -Infinity;
-  for (let i = from; i < to; i++) {
+  for (let i = 0; i < x.length; i++) {
     if (x[i] < left) left = x[i];
     if (x[i] > right) right = x[i];
     if (y[i] < top) top = y[i];

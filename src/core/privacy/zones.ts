@@ -46,7 +46,7 @@ export type Random = () => number;
 
 const apartM = (a: Position, b: Position) => distanceM(a.lat, a.lon, b.lat, b.lon);
 const samePlace = (a: Position, b: Position) => apartM(a, b) < SAME_PLACE_M;
-const hidesWell = (zone: Zone, place: Position) =>
+export const hidesWell = (zone: Zone, place: Position) =>
   apartM(zone, place) <= zone.radiusM - CLEARANCE_M;
 
 export function zoneAround<Z extends Zone>(place: Position, zones: Z[]): Z | undefined {

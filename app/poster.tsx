@@ -1,0 +1,1 @@
+export { PosterScreen as default } from '@/features/poster/PosterScreen';

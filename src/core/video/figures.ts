@@ -1,0 +1,95 @@
+import { bandColors, type ColorScale } from '../heat/colors';
+import { SPORT_NAMES, type Format } from '../library/format';
+import { workoutTitle } from '../library/workout-title';
+import { valueAt } from '../privacy/clip';
+import type { Sport } from '../workout/sport';
+import type { Workout } from '../workout/workout';
+import type { Figure, Legend } from './frame';
+import type { ShownWorkout } from './subject';
+
+export interface Tally {
+  distanceM: number;
+  durationS: number;
+  elevGainM: number | null;
+}
+
+/**
+ * A true total less the length of the line in the picture is the way to the door. So figures count
+ * only what is shown, unless the routes are too many to be measured off the picture.
+ */
+const TOO_MANY_TO_MEASURE = 20;
+
+const LEGEND_ENDS = {
+  slope: ['Downhill', 'Steep'],
+  elevation: ['Low', 'High'],
+  pace: ['Slow', 'Fast'],
+};
+
+/** In words, since the ends of a scale may have been measured in a hidden place. */
+export function legendOf(scale: ColorScale): Legend | null {
+  if (scale.mode === 'plain') return null;
+  const [low, high] = LEGEND_ENDS[scale.mode];
+  return { low, colors: bandColors(scale), high };
+}
+
+function commonFigures({ distanceM, durationS, elevGainM }: Tally, format: Format): Figure[] {
+  return [
+    { label: 'Distance', ...format.distance(distanceM) },
+    { label: 'Time', ...format.duration(durationS) },
+    ...(elevGainM === null ? [] : [{ label: 'Climbed', ...format.height(elevGainM) }]),
+  ];
+}
+
+export function workoutFigures(tally: Tally, mps: number, sport: Sport, format: Format): Figure[] {
+  const label = sport === 'cycling' ? 'Avg speed' : 'Avg pace';
+  return [...commonFigures(tally, format), { label, ...format.pace(mps, sport) }];
+}
+
+/** Returns the figures after any number of the workouts, whole or not. */
+export function runningFigures(shown: ShownWorkout[], format: Format): (count: number) => Figure[] {
+  const sums = (figure: keyof Tally) => {
+    const running = [0];
+    for (const { workout, share } of shown) {
+      const counted = shown.length >= TOO_MANY_TO_MEASURE ? 1 : share;
+      running.push(running[running.length - 1] + (workout[figure] ?? 0) * counted);
+    }
+    return running;
+  };
+  const [distances, durations, gains] = [sums('distanceM'), sums('durationS'), sums('elevGainM')];
+  const label = nounFor(shown.map(({ workout }) => workout));
+  const all = shown.length;
+
+  return (count) => {
+    const tally = {
+      distanceM: valueAt(distances, count),
+      durationS: valueAt(durations, count),
+      elevGainM: gains[all] > 0 ? valueAt(gains, count) : null,
+    };
+    const [distance, time, ...climbed] = commonFigures(tally, format);
+    // Whole units, or the last digits would be a blur.
+    if (all >= TOO_MANY_TO_MEASURE) {
+      distance.value = format.count(tally.distanceM / format.metresPerUnit);
+      Object.assign(time, { value: format.count(tally.durationS / 3600), unit: 'h' });
+    }
+    return [distance, { label, value: format.count(Math.ceil(count)), unit: '' }, time, ...climbed];
+  };
+}
+
+/** "Rides", or "Workouts" for several sports. */
+function nounFor(workouts: Workout[]): string {
+  const [{ type }] = workouts;
+  const noun = workouts.every((workout) => workout.type === type) ? SPORT_NAMES[type] : 'Workout';
+  return workouts.length === 1 ? noun : `${noun}s`;
+}
+
+export function defaultTitle(workouts: Workout[]): string {
+  return workouts.length === 1
+    ? workoutTitle(workouts[0])
+    : `My ${nounFor(workouts).toLowerCase()}`;
+}
+
+export function datesOf(workouts: Workout[], format: Format): string {
+  const [first, last] = [workouts[0].start, workouts[workouts.length - 1].start];
+  const write = last - first > 90 * 86_400_000 ? format.month : format.date;
+  return [...new Set([write(first), write(last)])].join(' – ');
+}

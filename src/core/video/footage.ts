@@ -1,0 +1,79 @@
+import { rememberLast } from '../remember-last';
+import { planChapters, type Area } from './chapters';
+import { flyover } from './flyover';
+import type { Storyboard } from './frame';
+import { boxAround, viewportOf } from './ground';
+import type { Layout } from './layout';
+import type { PlacedPhoto } from './photos';
+import { buildScene, samplePoints, type Samples, type Scene } from './scene';
+import { scheduleOf } from './schedule';
+import { soloRoute } from './solo-route';
+import { forEachRoute, shownShare, type ShownWorkout, type Subject } from './subject';
+import { timeLapse } from './time-lapse';
+
+/** The slow part of making a video, done once for whatever format and photos are then chosen. */
+export interface Footage {
+  /** How many of the subject's routes are not wholly hidden. */
+  shownRoutes: number;
+  storyboard(layout: Layout, photos: PlacedPhoto[]): Promise<Storyboard>;
+}
+
+/** Null where everything is hidden. */
+export async function prepareFootage(subject: Subject): Promise<Footage | null> {
+  const shown: ShownWorkout[] = [];
+  const samples: Samples[] = [];
+  const few = subject.workouts.length <= 50;
+  await forEachRoute(subject, subject.workouts, few ? 14 : 10, (route) => {
+    const share = shownShare(route);
+    if (share === 0) return;
+    shown.push({ workout: subject.workouts[route.index], share });
+    samples.push(samplePoints(route.shown, few ? 100 : 16));
+  });
+  if (shown.length === 0) return null;
+  return shown.length === 1 ? soloFootage(subject, shown[0]) : manyFootage(subject, shown, samples);
+}
+
+async function soloFootage(subject: Subject, { workout }: ShownWorkout): Promise<Footage | null> {
+  const route = await subject.readRoute(workout);
+  if (!route) throw new Error("This workout's route could not be read.");
+  const solo = soloRoute(subject, workout, route);
+  if (!solo) return null;
+  const basemap = await subject.snapshotBasemap(viewportOf(solo.patch));
+  const material = { subject, workout, solo, ground: { basemap, pieces: [] } };
+  return {
+    shownRoutes: 1,
+    storyboard: async (layout, photos) => flyover(material, layout, photos),
+  };
+}
+
+function manyFootage(subject: Subject, shown: ShownWorkout[], samples: Samples[]): Footage {
+  const workouts = shown.map(({ workout }) => workout);
+  const boxes = samples.map((points) => boxAround([points]));
+
+  const film = async (photos: PlacedPhoto[]) => {
+    const mustShow = photos.map(({ workout }) => workouts.indexOf(workout));
+    const schedules = planChapters(
+      boxes,
+      mustShow.filter((route) => route >= 0),
+    ).map((chapter) => scheduleOf(chapter, mustShow));
+    const featured = new Set(schedules.flatMap((schedule) => schedule.featured));
+    const scenes = new Map<Area, Scene>();
+    const chapters = [];
+    for (const schedule of schedules) {
+      const { area } = schedule;
+      const pins = photos.filter((_, i) => area.routes.has(mustShow[i]));
+      const scene =
+        scenes.get(area) ??
+        (await buildScene(subject, { area, workouts, samples, featured, pins }));
+      scenes.set(area, scene);
+      chapters.push({ schedule, scene });
+    }
+    return { subject, shown, chapters };
+  };
+
+  const filmOnce = rememberLast(film);
+  return {
+    shownRoutes: shown.length,
+    storyboard: async (layout, photos) => timeLapse(await filmOnce(photos), layout, photos),
+  };
+}

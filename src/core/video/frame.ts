@@ -1,0 +1,62 @@
+import type { Quantity } from '../library/format';
+import type { Ground } from './ground';
+import type { Layout, Point, Rect } from './layout';
+import type { Shot } from './lens';
+import type { Photo } from './photos';
+import type { Trail } from './trail';
+
+export interface Figure extends Quantity {
+  label: string;
+}
+
+export interface Legend {
+  low: string;
+  colors: string[];
+  high: string;
+}
+
+export interface DrawnTrail {
+  trail: Trail;
+  /** How much of it is drawn, from 0 to 1. */
+  progress: number;
+  opacity: number;
+  width: number;
+  /** The opacity of its glowing head. */
+  head: number;
+}
+
+export interface Polaroid {
+  photo: Photo;
+  /** Holds the whole card, tilted as it is. */
+  box: Rect;
+  tilt: number;
+  /** Its place on the route, where that is in the picture. */
+  pin: Point | null;
+}
+
+/** Everything in one picture, but for the words that never change. */
+export interface Frame {
+  layout: Layout;
+  ground: Ground;
+  /** The ground shows the heat of the routes before this index. */
+  routesOnGround: number;
+  shot: Shot;
+  /** Below 1 around a cut to another place. */
+  light: number;
+  /** Whether the trails stand on the ground as their own elevation profiles. */
+  relief: boolean;
+  trails: DrawnTrail[];
+  /** Outlines of what is left out. Only a preview draws them. */
+  hidden: Trail[];
+  polaroids: Polaroid[];
+  tag: string;
+  figures: Figure[];
+  /** What the figures count up to, which sets the size of their type. */
+  totals: Figure[];
+  legend: Legend | null;
+}
+
+export interface Storyboard {
+  layout: Layout;
+  frameAt(index: number): Frame;
+}

@@ -1,0 +1,81 @@
+import { latitudeOf, longitudeOf, metresPerUnit, WORLD_POINTS } from '../geo/mercator';
+import { MAX_ZOOM, type Viewport } from '../heat/camera';
+import type { Piece } from '../heat/heat-counter';
+import type { Box, TrackLine } from '../heat/track';
+import type { Point } from './layout';
+
+/** The ground is a square of map this many pixels wide, over which the camera moves. */
+export const GROUND_SIZE = 3072;
+export const GROUND_PIXEL_RATIO = 3;
+
+/** Any smaller and a route is mostly GPS noise. */
+const LEAST_EXTENT_M = 150;
+
+/** Where the ground lies on the Mercator unit square. */
+export interface Patch extends Point {
+  size: number;
+}
+
+/** A piece of heat in ground pixels, with the index of the route that put it there. */
+export type GroundPiece = Piece & { route: number };
+
+export interface Ground {
+  /** An encoded image. */
+  basemap: Uint8Array;
+  /** In route order. */
+  pieces: GroundPiece[];
+}
+
+/** `margin` is the ground's size as a multiple of the box's. */
+export function patchAround([left, top, right, bottom]: Box, margin: number): Patch {
+  const y = (top + bottom) / 2;
+  const least = LEAST_EXTENT_M / metresPerUnit(latitudeOf(y));
+  const closest = GROUND_SIZE / GROUND_PIXEL_RATIO / WORLD_POINTS / 2 ** MAX_ZOOM;
+  const size = Math.max(closest, margin * Math.max(right - left, bottom - top, least));
+  return { x: (left + right) / 2, y, size };
+}
+
+export function viewportOf({ x, y, size }: Patch): Viewport {
+  const points = GROUND_SIZE / GROUND_PIXEL_RATIO;
+  return {
+    lat: latitudeOf(y),
+    lon: longitudeOf(x - Math.floor(x)),
+    zoom: Math.log2(points / size / WORLD_POINTS),
+    width: points,
+    height: points,
+  };
+}
+
+/** Whole turns of the world that bring `x` next to `to`. */
+export const turnsTo = (x: number, to: number) => Math.round(to - x);
+
+export function pointOnGround({ x, y }: Point, patch: Patch): Point {
+  const line = lineOnGround({ x: [x], y: [y] }, patch);
+  return { x: line.x[0], y: line.y[0] };
+}
+
+export function lineOnGround({ x, y }: Pick<TrackLine, 'x' | 'y'>, patch: Patch) {
+  const scale = GROUND_SIZE / patch.size;
+  const left = patch.x - turnsTo(x[0], patch.x) - patch.size / 2;
+  const top = patch.y - patch.size / 2;
+  return { x: x.map((x) => (x - left) * scale), y: y.map((y) => (y - top) * scale) };
+}
+
+export function boxAround(lines: Pick<TrackLine, 'x' | 'y'>[]): Box {
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { x, y } of lines) {
+    for (let i = 0; i < x.length; i++) {
+      if (x[i] < left) left = x[i];
+      if (x[i] > right) right = x[i];
+      if (y[i] < top) top = y[i];
+      if (y[i] > bottom) bottom = y[i];
+    }
+  }
+  return [left, top, right, bottom];
+}
+
+export function touches([left, top, right, bottom]: Box, { x, y, size }: Patch): boolean {
+  const turned = x + turnsTo(x, (left + right) / 2);
+  const half = size / 2;
+  return left <= turned + half && right >= turned - half && top <= y + half && bottom >= y - half;
+}

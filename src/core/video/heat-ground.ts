@@ -1,0 +1,57 @@
+import { boxOf, viewBox } from '../heat/camera';
+import { HeatCounter } from '../heat/heat-counter';
+import type { Workout } from '../workout/workout';
+import {
+  GROUND_PIXEL_RATIO,
+  lineOnGround,
+  touches,
+  turnsTo,
+  viewportOf,
+  type Ground,
+  type GroundPiece,
+  type Patch,
+} from './ground';
+import { forEachRoute, type ReadRoute, type Subject } from './subject';
+
+/** The map's counted heat of what is shown. `visit` sees each route that comes near the patch. */
+export async function heatGround(
+  subject: Subject,
+  workouts: Workout[],
+  patch: Patch,
+  visit: (route: ReadRoute) => void,
+): Promise<Ground> {
+  const { scale, lineWidth } = subject;
+  const viewport = viewportOf(patch);
+  const { zoom } = viewport;
+  const box = viewBox(viewport);
+  const middle = (box[0] + box[2]) / 2;
+  const counter = new HeatCounter({ box, zoom, lineWidth, scale, routes: workouts.length });
+  const near = workouts.flatMap(({ route }, index) =>
+    route && touches(boxOf(route.bounds), patch) ? index : [],
+  );
+
+  const pieces: GroundPiece[] = [];
+  const count = (read: ReadRoute) => {
+    const route = near[read.index];
+    visit({ ...read, index: route });
+    const lines = read.shown.map((line) => {
+      const turns = turnsTo(line.x[0], middle);
+      return turns === 0 ? line : { ...line, x: line.x.map((x) => x + turns) };
+    });
+    for (const piece of counter.add(lines, workouts[route].type)) {
+      const width = piece.width * GROUND_PIXEL_RATIO;
+      pieces.push({ ...piece, ...lineOnGround(piece, patch), width, route });
+    }
+  };
+  const [basemap] = await Promise.all([
+    subject.snapshotBasemap(viewport),
+    // A rank finer than the map would use, since the camera comes closer than the ground's zoom.
+    forEachRoute(
+      subject,
+      near.map((index) => workouts[index]),
+      zoom + 1,
+      count,
+    ),
+  ]);
+  return { basemap, pieces };
+}

@@ -1,0 +1,67 @@
+import { mercatorX, mercatorY, metresPerUnit } from '../geo/mercator';
+import type { Position } from '../geo/position';
+import { boxOf } from '../heat/camera';
+import type { TrackLine } from '../heat/track';
+import { zoneAround } from '../privacy/zones';
+import type { Workout } from '../workout/workout';
+import { GROUND_SIZE, touches } from './ground';
+import type { Point } from './layout';
+import { forEachRoute, zonesOf, type Subject } from './subject';
+import { nearestOn, outline } from './trail';
+
+const NEAR_M = 1000;
+/** Lines no further apart than this are on the same road. */
+const SAME_ROAD_M = 40;
+
+export interface Photo extends Position {
+  name: string;
+  /** Epoch milliseconds, good to within a day. */
+  takenAt: number | null;
+  /** Upright, in base64. */
+  jpeg: string;
+}
+
+/** On the Mercator unit square: the nearest point that is shown, never the photo's own. */
+export interface PhotoPlace extends Point {
+  workout: Workout;
+}
+
+export type PhotoVerdict = PhotoPlace | 'far' | 'hidden';
+
+export interface PlacedPhoto extends PhotoPlace {
+  photo: Photo;
+}
+
+export async function locatePhoto(
+  subject: Subject,
+  photo: Position & Pick<Photo, 'takenAt'>,
+): Promise<PhotoVerdict> {
+  // A ground with the photo in its middle, on which a pixel is a metre.
+  const metre = 1 / metresPerUnit(photo.lat);
+  const patch = { x: mercatorX(photo.lon), y: mercatorY(photo.lat), size: GROUND_SIZE * metre };
+  const middle = GROUND_SIZE / 2;
+  const nearest = (lines: TrackLine[]) =>
+    nearestOn(outline(lines, patch), { x: middle, y: middle });
+
+  const workouts = subject.workouts.filter(
+    ({ route }) => route && touches(boxOf(route.bounds), patch),
+  );
+  const places: (PhotoPlace & { distance: number })[] = [];
+  let toAnyRoute = Infinity;
+  await forEachRoute(subject, workouts, workouts.length > 100 ? 12 : 14, (route) => {
+    const toWhole = nearest(route.whole).distance;
+    toAnyRoute = Math.min(toAnyRoute, toWhole);
+    if (toWhole > toAnyRoute + SAME_ROAD_M) return;
+    const { spot, distance } = nearest(route.shown);
+    const [x, y] = [patch.x + (spot.x - middle) * metre, patch.y + (spot.y - middle) * metre];
+    places.push({ x, y, distance, workout: workouts[route.index] });
+  });
+
+  if (toAnyRoute > NEAR_M) return 'far';
+  if (zoneAround(photo, zonesOf(subject))) return 'hidden';
+  const apart = ({ workout }: PhotoPlace) => Math.abs(workout.start - (photo.takenAt ?? 0));
+  const [place] = places
+    .filter(({ distance }) => distance <= toAnyRoute + SAME_ROAD_M)
+    .sort((a, b) => apart(a) - apart(b));
+  return place ?? 'hidden';
+}

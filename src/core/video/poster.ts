@@ -1,0 +1,59 @@
+import { mercatorX, mercatorY } from '../geo/mercator';
+import { pointsPerWorld, type Viewport } from '../heat/camera';
+import { zoneAround } from '../privacy/zones';
+import { datesOf, legendOf, runningFigures } from './figures';
+import type { Frame } from './frame';
+import { GROUND_SIZE, lineOnGround } from './ground';
+import { heatGround } from './heat-ground';
+import { LAYOUTS } from './layout';
+import { circlesOf, shownShare, zonesOf, type ShownWorkout, type Subject } from './subject';
+import { zoneOutlines } from './trail';
+
+export const POSTER_PIXELS = { width: 2400, height: 3200 };
+
+/** The whole of a map view, with the totals of the routes in it. Null where it shows none. */
+export async function posterFrame(subject: Subject, view: Viewport): Promise<Frame | null> {
+  const layout = LAYOUTS.poster;
+  const { stage } = layout;
+  // People centre the map on their home, and the middle of the poster would then point at it.
+  const { lat, lon } = zoneAround(view, zonesOf(subject)) ?? view;
+  const pixelsPerPoint = Math.min(stage.width / view.width, stage.height / view.height);
+  const covered =
+    stage.height + 2 * Math.max(...layout.shades.map(([dark]) => dark - stage.height));
+  const size = covered / pixelsPerPoint / pointsPerWorld(view.zoom);
+  const patch = { x: mercatorX(lon), y: mercatorY(lat), size };
+  const scale = covered / GROUND_SIZE;
+  const middle = GROUND_SIZE / 2;
+
+  const shown: ShownWorkout[] = [];
+  const ground = await heatGround(subject, subject.workouts, patch, (route) => {
+    const inPicture = route.shown.some((line) => {
+      const { x, y } = lineOnGround(line, patch);
+      return x.some(
+        (_, i) =>
+          Math.abs(x[i] - middle) * scale < stage.width / 2 &&
+          Math.abs(y[i] - middle) * scale < stage.height / 2,
+      );
+    });
+    if (inPicture) shown.push({ workout: subject.workouts[route.index], share: shownShare(route) });
+  });
+  if (shown.length === 0) return null;
+
+  const totals = runningFigures(shown, subject.format)(shown.length);
+  const workouts = shown.map(({ workout }) => workout);
+  return {
+    layout,
+    ground,
+    routesOnGround: Infinity,
+    shot: { x: middle, y: middle, scale, bearing: 0, pitch: 0 },
+    light: 1,
+    relief: false,
+    trails: [],
+    hidden: zoneOutlines(circlesOf(subject), patch),
+    polaroids: [],
+    tag: datesOf(workouts, subject.format),
+    figures: totals,
+    totals,
+    legend: legendOf(subject.scale),
+  };
+}

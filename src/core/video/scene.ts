@@ -1,0 +1,101 @@
+import { heatColor, routeColorer } from '../heat/colors';
+import type { TrackLine } from '../heat/track';
+import { linesLength } from '../privacy/hide';
+import type { Workout } from '../workout/workout';
+import type { Area } from './chapters';
+import { boxAround, patchAround, pointOnGround, turnsTo, type Ground, type Patch } from './ground';
+import { heatGround } from './heat-ground';
+import type { Point } from './layout';
+import type { Spot } from './lens';
+import { mix } from './motion';
+import { circlesOf, type Subject } from './subject';
+import { createTrail, zoneOutlines, type Trail } from './trail';
+
+/** One area, ready to be filmed. */
+export interface Scene {
+  patch: Patch;
+  ground: Ground;
+  routes: number;
+  /** What the closing shot must show. */
+  spots: Spot[];
+  busiest: Point;
+  /** Of the featured routes, by index. */
+  trails: Map<number, Trail>;
+  zones: Trail[];
+}
+
+export interface SceneOrder {
+  area: Area;
+  workouts: Workout[];
+  /** For each workout, from `samplePoints`. */
+  samples: Samples[];
+  featured: Set<number>;
+  /** More points to keep in view. */
+  pins: Point[];
+}
+
+export type Samples = Pick<TrackLine, 'x' | 'y'>;
+
+const GROUND_MARGIN = 2.1;
+const FEATURED_HEAT = 0.85;
+/** In a long history, this share of the distance may run out of the closing shot. */
+const FAR_SHARE = 0.06;
+const LONG_HISTORY = 20;
+
+/** Evenly spaced points along a route's lines. */
+export function samplePoints(lines: TrackLine[], count: number): Samples {
+  const samples: Samples = { x: [], y: [] };
+  const spacing = linesLength(lines) / count;
+  let ahead = 0;
+  for (const { x, y } of lines) {
+    for (let i = 1; i < x.length; i++) {
+      const length = Math.sqrt((x[i] - x[i - 1]) ** 2 + (y[i] - y[i - 1]) ** 2);
+      for (; ahead < length; ahead += spacing) {
+        samples.x.push(mix(x[i - 1], x[i], ahead / length));
+        samples.y.push(mix(y[i - 1], y[i], ahead / length));
+      }
+      ahead -= length;
+    }
+  }
+  return samples;
+}
+
+export async function buildScene(subject: Subject, order: SceneOrder): Promise<Scene> {
+  const { area, workouts, samples, featured, pins } = order;
+  const beside = ({ x, y }: Point) => ({ x: x + turnsTo(x, area.centre.x), y });
+  const step = Math.ceil(area.routes.size / 300);
+  const points = [...area.routes]
+    .filter((_, i) => i % step === 0)
+    .flatMap((route) => samples[route].x.map((x, i) => beside({ x, y: samples[route].y[i] })));
+
+  const middle = (axis: keyof Point) =>
+    Float64Array.from(points, (point) => point[axis]).sort()[points.length >> 1];
+  const busiest = { x: middle('x'), y: middle('y') };
+  const away = ({ x, y }: Point) => (x - busiest.x) ** 2 + (y - busiest.y) ** 2;
+  const kept = area.routes.size < LONG_HISTORY ? 1 : 1 - FAR_SHARE;
+  const framed = points
+    .sort((a, b) => away(a) - away(b))
+    .slice(0, Math.ceil(points.length * kept))
+    .concat(pins.map(beside));
+  const box = boxAround([{ x: framed.map(({ x }) => x), y: framed.map(({ y }) => y) }]);
+  const patch = patchAround(box, GROUND_MARGIN);
+
+  const { scale } = subject;
+  const trails = new Map<number, Trail>();
+  const ground = await heatGround(subject, workouts, patch, ({ index, shown }) => {
+    if (!featured.has(index)) return;
+    const bright = heatColor(scale.palette, FEATURED_HEAT);
+    const colorOf =
+      scale.mode === 'plain' ? () => bright : routeColorer(scale, workouts[index].type);
+    trails.set(index, createTrail(shown, patch, colorOf));
+  });
+  return {
+    patch,
+    ground,
+    routes: area.routes.size,
+    spots: framed.map((point) => ({ ...pointOnGround(point, patch), z: 0 })),
+    busiest: pointOnGround(busiest, patch),
+    trails,
+    zones: zoneOutlines(circlesOf(subject), patch),
+  };
+}

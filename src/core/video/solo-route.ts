@@ -1,0 +1,127 @@
+import { mercatorX, mercatorY, metresPerUnit } from '../geo/mercator';
+import { boxOf } from '../heat/camera';
+import { routeColorer } from '../heat/colors';
+import type { TrackLine } from '../heat/track';
+import { sliceLine, valueAt } from '../privacy/clip';
+import type { MeasuredRoute } from '../route/measured-route';
+import { segmentsOf } from '../route/series';
+import type { Workout } from '../workout/workout';
+import type { Tally } from './figures';
+import { boxAround, patchAround, type Patch } from './ground';
+import { smooth } from './motion';
+import { hideOf, type Subject } from './subject';
+import { createTrail, outline, type Trail } from './trail';
+
+/** What may be shown of one workout, ready to be flown over. */
+export interface SoloRoute {
+  patch: Patch;
+  trail: Trail;
+  hidden: Trail;
+  /** Of what is shown, up to a fractional vertex index of the trail. */
+  tallyAt(index: number): Tally;
+}
+
+const GROUND_MARGIN = 2.6;
+const VERTICES = { acrossTheRoute: 260, most: 2500 };
+/** In ground pixels: how high the lowest point floats, and what a mountain adds. */
+const RELIEF = { base: 16, full: 190, fullAtM: 600 };
+const STANDSTILL_MPS = 0.3;
+
+/** Null where all of it is hidden. */
+export function soloRoute(
+  subject: Subject,
+  workout: Workout,
+  route: MeasuredRoute,
+): SoloRoute | null {
+  const whole = thinned(route, workout);
+  const shown = hideOf(subject)(whole, workout.start);
+  if (shown.length === 0) return null;
+
+  const patch = patchAround(boxAround(shown), GROUND_MARGIN);
+  const { mode } = subject.scale;
+  const column = { slope: route.slopePct, pace: route.speedMps, elevation: route.altitudeM };
+  const colorOf = routeColorer(subject.scale, workout.type);
+  const trail = createTrail(shown, patch, (point) =>
+    colorOf(mode === 'plain' ? NaN : column[mode][point]),
+  );
+  const points = shown.flatMap(({ value }) => value);
+  trail.z = heights(points.map((point) => route.altitudeM[point]));
+
+  const countShown = (total: number, step: (point: number) => number) => {
+    const soFar = new Float64Array(route.length);
+    for (let i = 1; i < route.length; i++) soFar[i] = soFar[i - 1] + (step(i) || 0);
+    const perStep = total / soFar[route.length - 1] || 0;
+    let sum = 0;
+    return points.map((point, i) => {
+      if (trail.color[i] !== null && perStep < Infinity) sum += soFar[point] - soFar[points[i - 1]];
+      return sum && sum * perStep;
+    });
+  };
+  const metres = (i: number) => route.distanceM[i] - route.distanceM[i - 1];
+  const distances = countShown(workout.distanceM, metres);
+  const durations = countShown(workout.durationS, (i) =>
+    Math.min((route.time[i] - route.time[i - 1]) / 1000, metres(i) / STANDSTILL_MPS),
+  );
+  const gains = countShown(workout.elevGainM ?? 0, (i) =>
+    Math.max(0, route.altitudeM[i] - route.altitudeM[i - 1]),
+  );
+
+  return {
+    patch,
+    trail,
+    hidden: outline(leftOut(whole, shown), patch),
+    tallyAt: (index) => ({
+      distanceM: valueAt(distances, index),
+      durationS: valueAt(durations, index),
+      elevGainM: gains.at(-1) ? valueAt(gains, index) : null,
+    }),
+  };
+}
+
+/** Evenly spaced points, each with its index in the route as its value. */
+function thinned(route: MeasuredRoute, workout: Workout): TrackLine[] {
+  const [left, top, right, bottom] = workout.route ? boxOf(workout.route.bounds) : [0, 0, 0, 0];
+  const extentM = Math.max(right - left, bottom - top) * metresPerUnit(route.lat[0]);
+  const spacingM = Math.max(
+    extentM / VERTICES.acrossTheRoute,
+    route.distanceM[route.length - 1] / VERTICES.most,
+  );
+  return segmentsOf(route).flatMap(([from, to]) => {
+    const line: TrackLine = { x: [], y: [], value: [] };
+    for (let i = from, nextM = 0; i < to; i++) {
+      if (route.distanceM[i] < nextM && i < to - 1) continue;
+      nextM = route.distanceM[i] + spacingM;
+      line.x.push(mercatorX(route.lon[i]));
+      line.y.push(mercatorY(route.lat[i]));
+      line.value.push(i);
+    }
+    return line.x.length > 1 ? [line] : [];
+  });
+}
+
+/** The runs of edges that are not shown whole. */
+function leftOut(whole: TrackLine[], shown: TrackLine[]): TrackLine[] {
+  const kept = new Set(shown.flatMap(({ value }) => value.slice(2, -1)));
+  const runs: TrackLine[] = [];
+  for (const line of whole) {
+    if (shown.includes(line)) continue;
+    for (let i = 1, from = 0; i <= line.x.length; i++) {
+      if (i < line.x.length && !kept.has(line.value[i])) continue;
+      if (i - from > 1) runs.push(sliceLine(line, from, i - 1));
+      from = i;
+    }
+  }
+  return runs;
+}
+
+/** A flat route stays low, so that a ride along a canal does not pass for the Alps. */
+function heights(altitudesM: number[]): number[] {
+  const known = altitudesM.filter(Number.isFinite);
+  if (known.length === 0) return altitudesM.map(() => RELIEF.base);
+  const lowest = Math.min(...known);
+  const rangeM = Math.max(1, Math.max(...known) - lowest);
+  const tallest = RELIEF.full * Math.min(1, rangeM / RELIEF.fullAtM) ** 0.55;
+  let last = known[0];
+  const filled = altitudesM.map((metres) => (last = Number.isFinite(metres) ? metres : last));
+  return smooth(filled, 2).map((metres) => RELIEF.base + (tallest * (metres - lowest)) / rangeM);
+}

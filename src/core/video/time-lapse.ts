@@ -1,0 +1,112 @@
+import { datesOf, legendOf, runningFigures } from './figures';
+import type { DrawnTrail, Storyboard } from './frame';
+import { pointOnGround } from './ground';
+import { FRAMES, type Layout, type Rect } from './layout';
+import { fitShot, Lens, mixShots, type Shot } from './lens';
+import { clamp, cruise, easeInOut, mix, ramp } from './motion';
+import type { PlacedPhoto } from './photos';
+import { placePolaroids, type Cue } from './polaroids';
+import type { Scene } from './scene';
+import { DRAWN_FADE_FRAMES, type Schedule } from './schedule';
+import type { ShownWorkout, Subject } from './subject';
+import { nearestOn } from './trail';
+
+export interface FilmedChapter {
+  schedule: Schedule;
+  scene: Scene;
+}
+
+const CUT_FRAMES = 6;
+/** With fewer routes than this, the camera keeps all of them in view. */
+const ENOUGH_TO_FLY_INTO = 12;
+
+/** Many workouts: the heat builds up in date order, with some routes racing ahead of it. */
+export function timeLapse(
+  material: { subject: Subject; shown: ShownWorkout[]; chapters: FilmedChapter[] },
+  layout: Layout,
+  photos: PlacedPhoto[],
+): Storyboard {
+  const { subject, shown, chapters } = material;
+  const workouts = shown.map(({ workout }) => workout);
+  const shots = chapters.flatMap((chapter) => planShots(chapter, layout.stage));
+  const chapterAt = (frame: number) =>
+    chapters[chapters.findIndex(({ schedule }) => frame < schedule.end)];
+
+  const cues = photos.flatMap((place): Cue[] => {
+    const route = workouts.indexOf(place.workout);
+    const chapter = chapters.find(({ schedule }) => schedule.featured.includes(route));
+    const trail = chapter?.scene.trails.get(route);
+    if (!chapter || !trail) return [];
+    const { schedule, scene } = chapter;
+    const { spot, along } = nearestOn(trail, pointOnGround(place, scene.patch));
+    let arrival = Math.ceil(schedule.startOf(route));
+    while (arrival < schedule.end - 1 && progressOf(schedule, route, arrival) < along) arrival++;
+    const pinAt = (frame: number) =>
+      chapterAt(frame).scene === scene ? new Lens(shots[frame], layout.stage).pointOf(spot) : null;
+    return [{ photo: place.photo, arrival, pinAt }];
+  });
+  const polaroids = placePolaroids(cues, layout);
+
+  const figuresAfter = runningFigures(shown, subject.format);
+  const totals = figuresAfter(shown.length);
+  const legend = legendOf(subject.scale);
+  const dates = datesOf(workouts, subject.format);
+  const writeDate = shown.length > 40 ? subject.format.month : subject.format.date;
+
+  return {
+    layout,
+    frameAt(frame) {
+      const { schedule, scene } = chapterAt(frame);
+      const count = schedule.countAt(frame);
+      const latest = workouts[clamp(Math.ceil(count) - 1, schedule.from, shown.length - 1)];
+      const dark = Math.max(
+        schedule.start > 0 ? 1 - ramp(frame, schedule.start - 1, schedule.start + CUT_FRAMES) : 0,
+        schedule.end < FRAMES ? ramp(frame, schedule.end - CUT_FRAMES, schedule.end) : 0,
+      );
+      const trails = schedule.featured.flatMap((route): DrawnTrail[] => {
+        const trail = scene.trails.get(route);
+        const since = frame - schedule.startOf(route);
+        const opacity = 1 - ramp(since - schedule.drawFrames, 0, DRAWN_FADE_FRAMES);
+        if (!trail || since <= 0 || opacity === 0) return [];
+        const progress = progressOf(schedule, route, frame);
+        const head = Math.min(ramp(since, 0, 3), opacity ** 2);
+        return [{ trail, progress, opacity, width: 2 + 2 * subject.lineWidth, head }];
+      });
+      return {
+        layout,
+        ground: scene.ground,
+        routesOnGround: schedule.doneAt(frame),
+        shot: shots[frame],
+        light: 1 - dark,
+        relief: false,
+        trails,
+        hidden: scene.zones,
+        polaroids: polaroids[frame],
+        tag: count === 0 || count === shown.length ? dates : writeDate(latest.start),
+        figures: figuresAfter(count),
+        totals,
+        legend,
+      };
+    },
+  };
+}
+
+const progressOf = (schedule: Schedule, route: number, frame: number) =>
+  cruise(ramp(frame - schedule.startOf(route), 0, schedule.drawFrames));
+
+/** From low over the busiest spot, round and up to the whole area. */
+function planShots({ schedule, scene }: FilmedChapter, stage: Rect): Shot[] {
+  const frames = schedule.end - schedule.start;
+  // A short chapter gets a short move, not a fast one.
+  const travel = Math.min(1, frames / 300);
+  const last = fitShot(scene.spots, stage, 0.05, 0.5);
+  const low = fitShot(scene.spots, stage, -0.55, 0.95);
+  const first =
+    scene.routes < ENOUGH_TO_FLY_INTO ? low : { ...low, ...scene.busiest, scale: last.scale * 2 };
+  return Array.from({ length: frames }, (_, frame) => {
+    const time = frame / (frames - 1);
+    // Never quite at rest, so that the first and last seconds are alive too.
+    const share = mix(easeInOut(ramp(time, 0.1, 0.9)), time, 0.25);
+    return mixShots(last, first, (1 - share) * travel);
+  });
+}

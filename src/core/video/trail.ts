@@ -1,0 +1,106 @@
+import type { TrackLine } from '../heat/track';
+import { circleLine, valueAt, type Circle } from '../privacy/clip';
+import { indexAt } from '../route/series';
+import { lineOnGround, touches, type Patch } from './ground';
+import type { Point } from './layout';
+import type { Lens, Spot } from './lens';
+
+/** A route in ground pixels, which is projected anew in each frame and so stays sharp. */
+export interface Trail {
+  x: number[];
+  y: number[];
+  z: number[];
+  /** From 0 to 1. It stands still across a break. */
+  along: number[];
+  /** Of the edge that ends here; null where a line begins. */
+  color: (string | null)[];
+}
+
+export function createTrail(
+  lines: TrackLine[],
+  patch: Patch,
+  colorOf: (value: number) => string,
+): Trail {
+  const trail: Trail = { x: [], y: [], z: [], along: [], color: [] };
+  let length = 0;
+  for (const line of lines) {
+    const { x, y } = lineOnGround(line, patch);
+    for (let i = 0; i < x.length; i++) {
+      if (i > 0) length += Math.hypot(x[i] - x[i - 1], y[i] - y[i - 1]);
+      trail.x.push(x[i]);
+      trail.y.push(y[i]);
+      trail.z.push(0);
+      trail.along.push(length);
+      trail.color.push(i > 0 ? colorOf(line.value[i]) : null);
+    }
+  }
+  return { ...trail, along: trail.along.map((along) => (length > 0 ? along / length : 0)) };
+}
+
+/** The fractional vertex index that the head has reached. */
+export function headIndex({ along }: Trail, progress: number): number {
+  const next = indexAt(along, progress);
+  if (next === 0 || along[next] <= progress) return next;
+  return next - (along[next] - progress) / (along[next] - along[next - 1]);
+}
+
+export function spotAt({ x, y, z }: Trail, index: number): Spot {
+  return { x: valueAt(x, index), y: valueAt(y, index), z: valueAt(z, index) };
+}
+
+/** A vertex in the picture, and the ground beneath it. */
+interface Post {
+  top: Point;
+  foot: Point;
+}
+
+/** Edges that follow one another share a post. */
+export type Edge = [from: Post, to: Post];
+
+/** The trail between two fractional vertex indexes, as the lens sees it. */
+export function edgesByColor(trail: Trail, lens: Lens, from: number, to: number) {
+  const postAt = (index: number): Post | null => {
+    const spot = spotAt(trail, index);
+    const top = lens.pointOf(spot);
+    const foot = spot.z === 0 ? top : lens.pointOf({ ...spot, z: 0 });
+    return top && foot && { top, foot };
+  };
+  const all: Edge[] = [];
+  const byColor = new Map<string, Edge[]>();
+  let previous = from < to ? postAt(from) : null;
+  for (let i = Math.floor(from) + 1; from < to && i <= Math.ceil(to); i++) {
+    const post = postAt(Math.min(i, to));
+    const color = trail.color[i];
+    if (previous && post && color !== null) {
+      const edge: Edge = [previous, post];
+      all.push(edge);
+      if (!byColor.get(color)?.push(edge)) byColor.set(color, [edge]);
+    }
+    previous = post;
+  }
+  return { all, byColor };
+}
+
+/** The point of the trail nearest to a point of the ground, and how far along it is. */
+export function nearestOn(trail: Trail, { x, y }: Point) {
+  let nearest = { index: 0, distance: Infinity };
+  for (let i = 1; i < trail.x.length; i++) {
+    if (trail.color[i] === null) continue;
+    const [dx, dy] = [trail.x[i] - trail.x[i - 1], trail.y[i] - trail.y[i - 1]];
+    const [offX, offY] = [x - trail.x[i - 1], y - trail.y[i - 1]];
+    const share = Math.max(0, Math.min(1, (offX * dx + offY * dy) / (dx * dx + dy * dy) || 0));
+    const distance = Math.hypot(offX - share * dx, offY - share * dy);
+    if (distance < nearest.distance) nearest = { index: i - 1 + share, distance };
+  }
+  const { index, distance } = nearest;
+  return { spot: spotAt(trail, index), along: valueAt(trail.along, index), distance };
+}
+
+export const outline = (lines: TrackLine[], patch: Patch) => createTrail(lines, patch, () => '');
+
+/** The edges of the zones that lie on the ground. */
+export function zoneOutlines(circles: Circle[], patch: Patch): Trail[] {
+  return circles
+    .filter(({ x, y, radius }) => touches([x - radius, y - radius, x + radius, y + radius], patch))
+    .map((circle) => outline([circleLine(circle)], patch));
+}

@@ -1,0 +1,120 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState } from 'react';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { wrapLongitude, type Position } from '@/core/geo/position';
+import { busiestArea } from '@/core/heat/areas';
+import { quantityText } from '@/core/library/format';
+import { activeZones, hidesWell, ZONE_RADIUS_M, type StoredZone } from '@/core/privacy/zones';
+import { useLibrary } from '@/state/library';
+import { showNotice } from '@/state/notice';
+import { setPreferences, useFormat, usePreferences } from '@/state/preferences';
+import { addZone, usePrivacy } from '@/state/privacy';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { Page } from '@/ui/Page';
+import { Section } from '@/ui/Section';
+import { SwitchRow } from '@/ui/SwitchRow';
+import { Text } from '@/ui/Text';
+import { SIDE_PANEL_WIDTH, SPACE, useColors, useWide } from '@/ui/theme';
+import type { CameraTarget } from '../map/Basemap';
+import { ZoneList } from './ZoneList';
+import { ZonesMap } from './ZonesMap';
+
+const TITLE = 'Privacy zones';
+const ZONE_ZOOM = 13;
+
+export function PrivacyScreen() {
+  const { privacy, unsaved } = usePrivacy();
+  const zones = useMemo(() => privacy && activeZones(privacy), [privacy]);
+  const color = useColors().accent;
+  // An import that adds a zone makes them unknown for a moment, which must not reset the map.
+  const [known, setKnown] = useState(zones);
+  if (zones && zones !== known) setKnown(zones);
+  if (known) return <Zones zones={known} />;
+  return (
+    <Page title={TITLE} back>
+      {unsaved ? (
+        <Banner problem message="Your zones could not be saved. Free some storage and come back." />
+      ) : (
+        <ActivityIndicator aria-label="Finding your zones" color={color} />
+      )}
+    </Page>
+  );
+}
+
+function firstTarget(zones: StoredZone[]): CameraTarget {
+  if (zones.length > 0) return { ...zones[0].place, zoom: ZONE_ZOOM };
+  const bounds = busiestArea(useLibrary.getState().workouts);
+  return bounds ? { bounds, maxZoom: ZONE_ZOOM } : { lat: 20, lon: 0, zoom: 0 };
+}
+
+function Zones({ zones }: { zones: StoredZone[] }) {
+  const wide = useWide();
+  const format = useFormat();
+  const { bottom } = useSafeAreaInsets();
+  const zonesOnMap = usePreferences((preferences) => preferences.zonesOnMap);
+  const [target, setTarget] = useState(() => firstTarget(zones));
+  const [centre, setCentre] = useState<Position | null>(null);
+
+  const goTo = ({ lat, lon }: Position) => {
+    setCentre({ lat, lon });
+    setTarget({ lat, lon, zoom: ZONE_ZOOM, animated: true, request: Date.now() });
+  };
+  const add = async () => {
+    if (!centre) return;
+    const place = { lat: centre.lat, lon: wrapLongitude(centre.lon) };
+    if (zones.some((zone) => hidesWell(zone, place))) {
+      showNotice({ message: 'This place is already hidden.' });
+    } else if (await addZone(place)) {
+      showNotice({ message: 'Zone added.' });
+    }
+  };
+
+  const map = (
+    <View style={wide ? styles.fill : styles.map}>
+      <ZonesMap zones={zones} target={target} onPress={goTo} onSettled={setCentre} />
+    </View>
+  );
+  const radius = quantityText(format.height(ZONE_RADIUS_M));
+  return (
+    <View style={styles.screen}>
+      <View style={wide ? styles.panel : styles.fill}>
+        <Page title={TITLE} back scroll={false}>
+          {!wide && map}
+          <ScrollView
+            contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACE.xl }]}
+          >
+            <Button
+              icon={Plus}
+              label="Hide the place at the cross"
+              disabled={!centre}
+              onPress={add}
+            />
+            <Text variant="caption" tone="muted">
+              {`Videos and posters leave out everything inside a zone. Each reaches ${radius} and is off-centre on purpose, so that its middle does not give you away.`}
+            </Text>
+            <SwitchRow
+              label="Hide on the map too"
+              detail="For screenshots"
+              value={zonesOnMap}
+              onChange={(zonesOnMap) => setPreferences({ zonesOnMap })}
+            />
+            <Section title="Zones">
+              <ZoneList zones={zones} onShow={(zone) => goTo(zone.place)} />
+            </Section>
+          </ScrollView>
+        </Page>
+      </View>
+      {wide && map}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  panel: { width: SIDE_PANEL_WIDTH },
+  map: { height: '40%' },
+  content: { gap: SPACE.l, padding: SPACE.l },
+});

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Page } from '@/ui/Page';
+import { SIDE_PANEL_WIDTH, SPACE, useColors, useWide } from '@/ui/theme';
+
+interface Props {
+  title: string;
+  preview: ReactNode;
+  /** The choices. */
+  children: ReactNode;
+  locked: boolean;
+  footer: ReactNode;
+}
+
+/** A preview, its choices and one action: stacked on a phone, side by side on a wide window. */
+export function StudioPage({ title, preview, children, locked, footer }: Props) {
+  const colors = useColors();
+  const wide = useWide();
+  const { height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={styles.screen}>
+      <View style={wide ? styles.panel : styles.fill}>
+        <Page title={title} back scroll={false}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            automaticallyAdjustKeyboardInsets
+            contentContainerStyle={styles.content}
+          >
+            {!wide && <View style={{ height: height * 0.58 }}>{preview}</View>}
+            <View style={[styles.choices, locked && styles.locked]} {...{ inert: locked }}>
+              {children}
+            </View>
+          </ScrollView>
+          <View
+            style={[styles.footer, { borderColor: colors.rule, paddingBottom: bottom + SPACE.m }]}
+          >
+            {footer}
+          </View>
+        </Page>
+      </View>
+      {wide && <View style={[styles.beside, { backgroundColor: colors.surface }]}>{preview}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  panel: { width: SIDE_PANEL_WIDTH },
+  beside: { flex: 1, padding: SPACE.xl },
+  content: { gap: SPACE.s, paddingHorizontal: SPACE.l, paddingBottom: SPACE.xl },
+  choices: { gap: SPACE.xl },
+  locked: { opacity: 0.4, pointerEvents: 'none' },
+  footer: {
+    gap: SPACE.s,
+    paddingTop: SPACE.m,
+    paddingHorizontal: SPACE.l,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+});

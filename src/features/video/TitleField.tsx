@@ -1,0 +1,31 @@
+import { StyleSheet, TextInput } from 'react-native';
+import { Section } from '@/ui/Section';
+import { SPACE, TAP_TARGET, TYPE, useColors } from '@/ui/theme';
+
+export const MAX_TITLE_LENGTH = 60;
+
+export function TitleField({ value, onChange }: { value: string; onChange(title: string): void }) {
+  const colors = useColors();
+  return (
+    <Section title="Title">
+      <TextInput
+        aria-label="Title"
+        value={value}
+        onChangeText={onChange}
+        maxLength={MAX_TITLE_LENGTH}
+        returnKeyType="done"
+        maxFontSizeMultiplier={2}
+        style={[styles.field, { color: colors.text, backgroundColor: colors.surface }]}
+      />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    ...TYPE.strong,
+    lineHeight: undefined,
+    minHeight: TAP_TARGET,
+    paddingHorizontal: SPACE.m,
+  },
+});

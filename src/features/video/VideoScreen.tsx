@@ -1,0 +1,115 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
+import { createColorScale, type ColorScale } from '@/core/heat/colors';
+import { defaultTitle } from '@/core/video/figures';
+import { LAYOUTS, type VideoFormat } from '@/core/video/layout';
+import type { Photo } from '@/core/video/photos';
+import type { Workout } from '@/core/workout/workout';
+import { useMapCredit } from '@/state/basemap';
+import { useWorkout } from '@/state/library';
+import { useMapScale, useVisibleWorkouts } from '@/state/map';
+import { Segmented } from '@/ui/Segmented';
+import { NO_ROUTES, NothingToShare } from './NothingToShare';
+import { PhotosSection } from './PhotosSection';
+import { Player } from './Player';
+import { PrivacySection } from './PrivacySection';
+import { RenderBar } from './RenderBar';
+import type { RenderContext } from './studio';
+import { StudioPage } from './StudioPage';
+import { MAX_TITLE_LENGTH, TitleField } from './TitleField';
+import { useFilm } from './useFilm';
+import { useJob } from './useJob';
+import { useRender } from './useRender';
+import { loadStudio } from './useSubject';
+
+const TITLE = 'Create video';
+const FORMATS = [
+  { value: 'story', label: 'Story 9:16' },
+  { value: 'post', label: 'Post 4:5' },
+] as const;
+const NO_ENCODER =
+  'This browser cannot encode H.264 video. Use a current Chrome, Edge or Safari to render it.';
+
+export function VideoScreen() {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const workout = useWorkout(id);
+  const visible = useVisibleWorkouts();
+  const scale = useMapScale();
+  if (id === undefined) {
+    if (visible.length === 0) return <NothingToShare title={TITLE} message={NO_ROUTES} />;
+    return <VideoEditor workouts={visible} scale={scale} />;
+  }
+  if (!workout?.route) {
+    const message = workout
+      ? 'This workout has no GPS route to film.'
+      : 'This workout is not here.';
+    return <NothingToShare title={TITLE} message={message} />;
+  }
+  return <VideoEditor key={id} workouts={[workout]} scale={createColorScale([workout], scale)} />;
+}
+
+function VideoEditor(opened: { workouts: Workout[]; scale: ColorScale }) {
+  // As they were when the screen opened: an import going on behind it must not restart the work.
+  const [{ workouts, scale }] = useState(opened);
+  const [format, setFormat] = useState<VideoFormat>('story');
+  const [title, setTitle] = useState(() => defaultTitle(workouts).slice(0, MAX_TITLE_LENGTH));
+  const [photos, setPhotos] = useState<Photo[]>([]);
+  const [showEverything, setShowEverything] = useState(false);
+  const credit = useMapCredit();
+
+  const layout = LAYOUTS[format];
+  const words = useMemo(() => ({ title, credit }), [title, credit]);
+  const film = useFilm({ workouts, scale, showEverything, format, photos });
+  const { storyboard, hiddenRoutes } = film;
+  const canRender = useJob(
+    useCallback(async () => (await loadStudio()).canRender(layout), [layout]),
+  );
+  const render = useRender(
+    useMemo(() => {
+      if (!storyboard) return null;
+      return async (context: RenderContext) =>
+        (await loadStudio()).renderVideo(storyboard, words, context);
+    }, [storyboard, words]),
+  );
+  const rendering = render.state.status === 'rendering';
+
+  const whole = workouts.length === 1 ? 'This whole route is' : 'All these routes are';
+  const some = hiddenRoutes === 1 ? '1 route is' : `${hiddenRoutes} routes are`;
+  return (
+    <StudioPage
+      title={TITLE}
+      locked={rendering}
+      preview={
+        <Player
+          {...{ layout, storyboard, words }}
+          held={rendering}
+          nothing={film.allHidden ? `${whole} hidden by your privacy zones.` : undefined}
+          error={film.error}
+          retry={film.retry}
+        />
+      }
+      footer={
+        <RenderBar
+          render={render}
+          noun="video"
+          obstacle={canRender.value === false ? NO_ENCODER : undefined}
+        />
+      }
+    >
+      <Segmented label="Format" options={FORMATS} value={format} onChange={setFormat} />
+      <PhotosSection
+        photos={photos}
+        hidden={film.hiddenPhotos}
+        locate={film.locate}
+        onChange={setPhotos}
+      />
+      <TitleField value={title} onChange={setTitle} />
+      <PrivacySection
+        noun="video"
+        showEverything={showEverything}
+        onChange={setShowEverything}
+        notes={hiddenRoutes > 0 ? [`${some} wholly hidden by your privacy zones.`] : []}
+      />
+    </StudioPage>
+  );
+}

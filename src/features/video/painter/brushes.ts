@@ -1,0 +1,118 @@
+import type { SkCanvas, SkImage, SkPaint, SkShader } from '@shopify/react-native-skia';
+import {
+  FilterMode,
+  MipmapMode,
+  PaintStyle,
+  StrokeCap,
+  StrokeJoin,
+  TileMode,
+} from '@shopify/react-native-skia/lib/module/skia/types';
+import type { Point, Rect } from '@/core/video/layout';
+import type { SkiaApi } from '@/platform/skia/types';
+
+interface Disposable {
+  dispose(): void;
+}
+
+/** A colour, and its opacity at evenly spaced stops. */
+export type Fade = [color: string, opacities: number[]];
+
+/** Skia's drawing calls in short form. Its objects are not garbage-collected, so this owns them. */
+export class Brushes {
+  private readonly filler: SkPaint;
+  private readonly stroker: SkPaint;
+  private readonly temporary: Disposable[] = [];
+
+  constructor(readonly skia: SkiaApi) {
+    this.filler = skia.Paint();
+    this.stroker = skia.Paint();
+    this.stroker.setStyle(PaintStyle.Stroke);
+    this.stroker.setStrokeCap(StrokeCap.Round);
+    this.stroker.setStrokeJoin(StrokeJoin.Round);
+  }
+
+  /** Disposed of by the next `tidy`. */
+  forNow<Item extends Disposable>(item: Item): Item {
+    this.temporary.push(item);
+    return item;
+  }
+
+  tidy(): void {
+    for (const item of this.temporary.splice(0)) item.dispose();
+  }
+
+  dispose(): void {
+    this.tidy();
+    this.filler.dispose();
+    this.stroker.dispose();
+  }
+
+  /** Good until the next call. */
+  fill(color: string, opacity = 1): SkPaint {
+    this.filler.setColor(this.color(color, opacity));
+    return this.filler;
+  }
+
+  /** Good until the next call. */
+  stroke(color: string, width: number, opacity = 1): SkPaint {
+    this.stroker.setColor(this.color(color, opacity));
+    this.stroker.setStrokeWidth(width);
+    return this.stroker;
+  }
+
+  verticalFade(fromY: number, toY: number, fade: Fade): SkPaint {
+    const [from, to] = [fromY, toY].map((y) => ({ x: 0, y }));
+    const colors = this.stops(fade);
+    return this.shaded(this.skia.Shader.MakeLinearGradient(from, to, colors, null, TileMode.Clamp));
+  }
+
+  radialFade(centre: Point, radius: number, fade: Fade): SkPaint {
+    const { Shader } = this.skia;
+    return this.shaded(
+      Shader.MakeRadialGradient(centre, radius, this.stops(fade), null, TileMode.Clamp),
+    );
+  }
+
+  /** `draw` traces the path; the result lasts until the next `tidy`. */
+  path(draw: (builder: ReturnType<SkiaApi['PathBuilder']['Make']>) => void) {
+    const builder = this.skia.PathBuilder.Make();
+    draw(builder);
+    const path = builder.detach();
+    builder.dispose();
+    return this.forNow(path);
+  }
+
+  decode(data: ReturnType<SkiaApi['Data']['fromBytes']>): SkImage {
+    const image = this.skia.Image.MakeImageFromEncoded(data);
+    data.dispose();
+    if (!image) throw new Error('A picture could not be decoded.');
+    return image;
+  }
+
+  image(canvas: SkCanvas, image: SkImage, to: Rect): void {
+    const whole = { x: 0, y: 0, width: image.width(), height: image.height() };
+    canvas.drawImageRectOptions(image, whole, to, FilterMode.Linear, MipmapMode.None, null);
+  }
+
+  /** Dearer than `image`, but smooth at its edges and when much reduced. */
+  photo(canvas: SkCanvas, image: SkImage, to: Rect, from: Rect): void {
+    const paint = this.fill('#ffffff');
+    canvas.drawImageRectOptions(image, from, to, FilterMode.Linear, MipmapMode.Linear, paint);
+  }
+
+  private color(color: string, opacity: number) {
+    const channels = this.skia.Color(color);
+    channels[3] = opacity;
+    return channels;
+  }
+
+  private stops([color, opacities]: Fade) {
+    return opacities.map((opacity) => this.color(color, opacity));
+  }
+
+  private shaded(shader: SkShader): SkPaint {
+    const paint = this.forNow(this.skia.Paint());
+    paint.setShader(this.forNow(shader));
+    return paint;
+  }
+}

@@ -1,0 +1,112 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import type { Frame } from '@/core/video/frame';
+import { GROUND_SIZE } from '@/core/video/ground';
+import { Lens } from '@/core/video/lens';
+import type { Photo } from '@/core/video/photos';
+import type { Stage } from '@/platform/skia/types';
+import { DARK } from '@/ui/theme';
+import { Brushes } from './brushes';
+import { drawCaptions, type Words } from './captions';
+import { GroundTexture, WHOLE_GROUND } from './ground-texture';
+import { Lettering, type FontFiles } from './lettering';
+import { drawPin, drawPolaroid } from './polaroids';
+import { drawEnds, drawHidden, drawRelief, drawTrail } from './trails';
+
+export interface PainterOptions {
+  fonts: FontFiles;
+  brightness: number;
+  /** A preview has a coarser ground, and outlines what is hidden. */
+  preview: boolean;
+}
+
+const SHADE = [1, 0.93, 0.72, 0.4, 0.12, 0];
+
+/** Paints every preview, video frame and poster, on both platforms. */
+export class Painter {
+  private readonly brushes: Brushes;
+  private readonly lettering: Lettering;
+  private readonly photos = new Map<Photo, SkImage>();
+  private texture: GroundTexture | null = null;
+
+  constructor(
+    private readonly stage: Stage,
+    private readonly options: PainterOptions,
+  ) {
+    this.brushes = new Brushes(stage.skia);
+    this.lettering = new Lettering(stage, this.brushes, options.fonts);
+  }
+
+  paint(frame: Frame, words: Words): void {
+    const { stage, brushes, lettering } = this;
+    const canvas = stage.surface.getCanvas();
+    const saved = canvas.save();
+    try {
+      const scale = stage.surface.width() / frame.layout.width;
+      canvas.scale(scale, scale);
+      canvas.clear(stage.skia.Color(DARK.ground));
+      this.paintMap(frame);
+      for (const polaroid of frame.polaroids) drawPin(canvas, brushes, polaroid);
+      for (const polaroid of frame.polaroids) {
+        drawPolaroid(canvas, brushes, polaroid, this.imageOf(polaroid.photo));
+      }
+      drawCaptions({ canvas, brushes, lettering }, frame, words);
+      stage.present();
+    } finally {
+      canvas.restoreToCount(saved);
+      brushes.tidy();
+    }
+  }
+
+  dispose(): void {
+    for (const item of [this.texture, ...this.photos.values(), this.lettering, this.brushes]) {
+      item?.dispose();
+    }
+  }
+
+  private paintMap(frame: Frame): void {
+    const { stage, brushes } = this;
+    const { layout } = frame;
+    const ground = brushes.forNow(this.textureOf(frame).imageWith(frame.routesOnGround));
+    const canvas = stage.surface.getCanvas();
+    const lens = new Lens(frame.shot, layout.stage);
+    canvas.save();
+    canvas.concat(lens.matrix);
+    brushes.image(canvas, ground, WHOLE_GROUND);
+    canvas.restore();
+
+    const easel = { canvas, brushes, lens };
+    if (this.options.preview) drawHidden(easel, frame.hidden);
+    for (const trail of frame.trails) {
+      if (frame.relief) drawRelief(easel, trail);
+      drawTrail(easel, trail);
+      if (frame.relief) drawEnds(easel, trail);
+    }
+
+    for (const [dark, clear] of layout.shades) {
+      const [top, bottom] = dark < clear ? [0, clear] : [clear, layout.height];
+      const band = { x: 0, y: top, width: layout.width, height: bottom - top };
+      const opacities = SHADE.map((opacity) => opacity * layout.shadeOpacity);
+      canvas.drawRect(band, brushes.verticalFade(dark, clear, [DARK.ground, opacities]));
+    }
+    if (frame.light < 1) canvas.drawPaint(brushes.fill(DARK.ground, 1 - frame.light));
+  }
+
+  private textureOf({ ground, shot }: Frame): GroundTexture {
+    if (this.texture?.ground !== ground) {
+      const { brightness, preview } = this.options;
+      const pixels = preview ? GROUND_SIZE / 2 : GROUND_SIZE;
+      this.texture?.dispose();
+      this.texture = null;
+      const look = { pixels, brightness, flownOver: shot.pitch > 0 };
+      this.texture = new GroundTexture(this.stage, this.brushes, ground, look);
+    }
+    return this.texture;
+  }
+
+  private imageOf(photo: Photo): SkImage {
+    const image =
+      this.photos.get(photo) ?? this.brushes.decode(this.stage.skia.Data.fromBase64(photo.jpeg));
+    this.photos.set(photo, image);
+    return image;
+  }
+}

@@ -1,0 +1,47 @@
+import { useMemo } from 'react';
+import type { ColorScale } from '@/core/heat/colors';
+import { createPause } from '@/core/importing/interruption';
+import type { Subject } from '@/core/video/subject';
+import { GROUND_PIXEL_RATIO } from '@/core/video/ground';
+import type { Workout } from '@/core/workout/workout';
+import { yieldToUi } from '@/platform/background';
+import { snapshotBasemap } from '@/platform/map-view';
+import { openStore } from '@/platform/storage';
+import { useBasemapStyle } from '@/state/basemap';
+import { loadRoute } from '@/state/library';
+import { useFormat, usePreferences } from '@/state/preferences';
+import { usePrivacy } from '@/state/privacy';
+
+const SLICE_MS = 25;
+
+const UNSAVED =
+  'Your privacy zones could not be saved, so nothing can be shared safely. Free some storage.';
+
+export const loadStudio = () => import('./studio');
+
+/** Makes the subject for a job, whose work stops with the job's signal. Null while it cannot. */
+export function useSubject(workouts: Workout[], scale: ColorScale, showEverything: boolean) {
+  const { privacy, unsaved } = usePrivacy();
+  const mapStyle = useBasemapStyle();
+  const lineWidth = usePreferences((preferences) => preferences.lineWidth);
+  const format = useFormat();
+
+  return useMemo(() => {
+    if (!mapStyle || !(privacy || unsaved)) return null;
+    return (signal: AbortSignal): Subject => {
+      if (!privacy && !showEverything) throw new Error(UNSAVED);
+      return {
+        workouts,
+        privacy: showEverything ? null : privacy,
+        scale,
+        lineWidth,
+        format,
+        readTracks: async (ids) => (await openStore()).readTracks(ids),
+        readRoute: loadRoute,
+        snapshotBasemap: (viewport) =>
+          snapshotBasemap({ mapStyle, viewport, pixelRatio: GROUND_PIXEL_RATIO }),
+        breathe: createPause(signal, yieldToUi, SLICE_MS),
+      };
+    };
+  }, [workouts, scale, showEverything, privacy, unsaved, mapStyle, lineWidth, format]);
+}
