@@ -27,11 +27,19 @@ it('describes a street map, and knows a copy under another name', async () => {
     bytes: good.length,
     schema: 'protomaps-4',
     bounds: [4.981, 44.981, 5.021, 45.021],
+    fillsBounds: true,
     minZoom: 0,
     maxZoom: 14,
   });
   expect(map.id).toMatch(/^[a-z0-9-]+$/);
   expect((await inspectStreetMap(fileOf(good, 'copy'))).id).toBe(map.id);
+});
+
+it('notices bounds that are far larger than the map', async () => {
+  const world = altered((file) =>
+    [-180, -85, 180, 85].forEach((side, i) => file.writeInt32LE(side * 1e7, 102 + 4 * i)),
+  );
+  expect((await inspectStreetMap(fileOf(world))).fillsBounds).toBe(false);
 });
 
 it('reads only a few kilobytes of a huge file', async () => {
@@ -97,6 +105,6 @@ describe.skipIf(!hasRealData)('real extracts', () => {
     ['wedel-openmaptiles', 'openmaptiles'],
   ])('%s is %s', async (name, schema) => {
     const bytes = readFileSync(realData('street-maps', `${name}.pmtiles`));
-    expect((await inspectStreetMap(fileOf(bytes))).schema).toBe(schema);
+    expect(await inspectStreetMap(fileOf(bytes))).toMatchObject({ schema, fillsBounds: true });
   });
 });

@@ -1,6 +1,7 @@
 import { strFromU8 } from 'fflate';
 import { bytesToHeader, Compression, TileType, type Header } from 'pmtiles';
 import * as v from 'valibot';
+import { mercatorX, mercatorY } from '../geo/mercator';
 import type { Bounds } from '../geo/position';
 import type { SourceFile } from '../importing/source-file';
 import { readPart, readSomeTiles } from './archive-contents';
@@ -41,9 +42,14 @@ export async function inspectStreetMap(file: SourceFile): Promise<StreetMap> {
     bytes: file.size,
     schema,
     bounds,
+    fillsBounds: header.numAddressedTiles > tilesIn(bounds, header.maxZoom) / 10,
     minZoom: header.minZoom,
     maxZoom: header.maxZoom,
   };
+}
+
+function tilesIn([west, south, east, north]: Bounds, zoom: number): number {
+  return (mercatorX(east) - mercatorX(west)) * (mercatorY(south) - mercatorY(north)) * 4 ** zoom;
 }
 
 function readHeader(bytes: Uint8Array): Header {

@@ -10,8 +10,10 @@ import { THEMES, type Selection } from './schemas';
 import { STREET_MIN_ZOOM, type StreetMap } from './street-map';
 
 export const streetSource = ({ id }: StreetMap) => `streets-${id}`;
-/** The box of a map whose schema has no land to hide the world map with. */
-export const coverSource = ({ id }: StreetMap) => `cover-${id}`;
+
+/** A schema with no land has nothing to hide the world map with, so its bounds stand in. */
+export const coverSource = ({ id, schema, fillsBounds }: StreetMap) =>
+  fillsBounds && !THEMES[schema].land ? `cover-${id}` : null;
 
 const fill = (color: string) =>
   ({ type: 'fill', paint: { 'fill-color': color, 'fill-antialias': false } }) as const;
@@ -38,9 +40,10 @@ function layerGroups(map: StreetMap): LayerSpecification[][] {
     minzoom: Math.max(zoom, map.minZoom),
     ...selection,
   });
-  const land = themes.land
-    ? from('land', themes.land)
-    : { id: `${source}-land`, source: coverSource(map), minzoom: from('', themes.water).minzoom };
+  const cover = coverSource(map);
+  const land = cover
+    ? { id: `${source}-land`, source: cover, minzoom: Math.max(STREET_MIN_ZOOM, map.minZoom) }
+    : themes.land && from('land', themes.land);
 
   const drawn: LayerSpecification[] = [
     { ...from('streams', themes.streams, 10), ...line(COLORS.river, { 10: 0.8, 18: 5 }) },
@@ -79,7 +82,7 @@ function layerGroups(map: StreetMap): LayerSpecification[][] {
     },
   ];
   return [
-    [{ ...land, ...fill(COLORS.land) }],
+    land ? [{ ...land, ...fill(COLORS.land) }] : [],
     themes.green.map((green, i) => ({ ...from(`green-${i}`, green), ...fill(COLORS.green) })),
     ...drawn.map((layer) => [layer]),
   ];

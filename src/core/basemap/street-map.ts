@@ -13,6 +13,8 @@ export interface StreetMap {
   bytes: number;
   schema: Schema;
   bounds: Bounds;
+  /** False where the tiles cover little of the bounds, as when a tool wrote the whole world's. */
+  fillsBounds: boolean;
   minZoom: number;
   maxZoom: number;
 }

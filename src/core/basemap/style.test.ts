@@ -17,6 +17,7 @@ const mapOf = (schema) => ({
   id: schema,
   schema,
   bounds: [9, 53, 10, 54],
+  fillsBounds: true,
   minZoom: 0,
   maxZoom: 14,
   tiles: `pmtiles://${schema}/{z}/{x}/{y}`,
@@ -46,6 +47,15 @@ it('draws street maps over the world, and no map’s land over another’s roads
   expect(last(/^world/)).toBeLessThan(first(/^streets/));
   expect(last(/-land$/)).toBeLessThan(first(/-minor$/));
   expect(last(/-major$/)).toBeLessThan(first(/-road-names$/));
+});
+
+it('hides the world under an OpenMapTiles map only where its bounds can be believed', () => {
+  const covers = (fillsBounds) =>
+    basemapStyle(bundled, [{ ...mapOf('openmaptiles'), fillsBounds }]).layers.filter(({ source }) =>
+      source?.startsWith('cover'),
+    );
+  expect(covers(true)).toHaveLength(1);
+  expect(covers(false)).toEqual([]);
 });
 
 it.each([

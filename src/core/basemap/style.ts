@@ -1,5 +1,4 @@
 import type { SourceSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
-import { THEMES } from './schemas';
 import { coverSource, streetLayers, streetSource } from './street-layers';
 import type { StoredStreetMap } from './street-map';
 import { WORLD, WORLD_LAYERS, WORLD_MAX_ZOOM } from './world-layers';
@@ -39,7 +38,8 @@ function streetSources(map: StoredStreetMap): [string, SourceSpecification][] {
     minzoom,
     maxzoom,
   };
-  if (THEMES[map.schema].land) return [[streetSource(map), tiles]];
+  const cover = coverSource(map);
+  if (!cover) return [[streetSource(map), tiles]];
 
   const [west, south, east, north] = bounds;
   const corners = [
@@ -51,6 +51,6 @@ function streetSources(map: StoredStreetMap): [string, SourceSpecification][] {
   ];
   return [
     [streetSource(map), tiles],
-    [coverSource(map), { type: 'geojson', data: { type: 'Polygon', coordinates: [corners] } }],
+    [cover, { type: 'geojson', data: { type: 'Polygon', coordinates: [corners] } }],
   ];
 }

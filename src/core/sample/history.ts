@@ -1,4 +1,5 @@
 import { allocatePoints } from '../route/points';
+import { runSteps } from '../run-steps';
 import type { Recording } from '../workout/recording';
 import { SPORTS } from '../workout/sport';
 import { layCourse, type Course } from './course';
@@ -85,14 +86,7 @@ export function generateHistory(options: HistoryOptions): History {
     return { ...facts, ...recorded, name, end: recorded.points.time[recorded.points.length - 1] };
   }
 
-  function at(index: number): Recording {
-    const steps = inSteps(index);
-    for (;;) {
-      const step = steps.next();
-      if (step.done) return step.value;
-    }
-  }
-
+  const at = (index: number) => runSteps(inSteps(index));
   return {
     length: workouts,
     at,
