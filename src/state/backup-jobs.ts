@@ -7,11 +7,23 @@ import { createPause } from '@/core/time-slices';
 import { yieldToUi } from '@/platform/background';
 import { startFile } from '@/platform/sharing';
 import { openStore } from '@/platform/storage';
-import { commit, currentEdits, currentSummaries, markUnreadable } from './library';
+import {
+  commit,
+  currentEdits,
+  currentSummaries,
+  markUnreadable,
+  unreadableMessage,
+} from './library';
 import { showNotice } from './notice';
 import { setPreferences, usePreferences } from './preferences';
 
-export async function saveBackup(signal: AbortSignal, onProgress: (fraction: number) => void) {
+interface Options {
+  withGpx: boolean;
+  signal: AbortSignal;
+  onProgress(fraction: number): void;
+}
+
+export async function saveBackup({ signal, ...options }: Options): Promise<void> {
   const file = startFile(
     `${datedFileName(Date.now(), 'Route Heatmap backup')}.zip`,
     'application/zip',
@@ -21,13 +33,13 @@ export async function saveBackup(signal: AbortSignal, onProgress: (fraction: num
     const damaged = await writeBackup(await openStore(), {
       preferences: usePreferences.getState(),
       write: file.write,
-      onProgress,
+      ...options,
       pause: () => (signal.aborted ? Promise.reject(new Error('Cancelled.')) : giveWay()),
     });
     markUnreadable(damaged);
     await file.save();
     if (damaged.length > 0) {
-      const message = `The backup is whole but for damaged workouts: ${damaged.length}.`;
+      const message = `The backup lacks what cannot be read. ${unreadableMessage(damaged.length)}`;
       showNotice({ message, problem: true });
     }
   } finally {

@@ -20,6 +20,8 @@ const PACK_BYTES = 1 << 20;
 
 interface Options {
   preferences: Preferences;
+  /** They take nine tenths of the time, and restoring does not need them. */
+  withGpx: boolean;
   write(bytes: Uint8Array): void;
   /** Awaited often. Rejecting stops the backup. */
   pause(): Promise<void>;
@@ -28,7 +30,7 @@ interface Options {
 
 /** Returns the ids of damaged recordings, which the backup holds without a route or not at all. */
 export async function writeBackup(store: Store, options: Options): Promise<string[]> {
-  const { preferences, write, pause, onProgress } = options;
+  const { preferences, withGpx, write, pause, onProgress } = options;
   const { summaries, edits, values, unreadable } = await store.readLibrary();
   const workouts = resolveWorkouts(summaries, edits);
   const shown = new Map(workouts.map((workout) => [workout.id, workout]));
@@ -49,11 +51,14 @@ export async function writeBackup(store: Store, options: Options): Promise<strin
   const total = summaries.reduce((sum, summary) => sum + effortOf(summary), 0);
   let done = 0;
   for (const summary of summaries.sort(byStart)) {
-    const { id, importedAt, recorded } = summary;
+    const { id, importedAt } = summary;
     const route = await readSoundRoute(store, summary).catch(() => void damaged.add(id));
+    // Marked as partial, so that importing the original later replaces it.
+    const lostRoute = route === undefined;
+    const recorded = lostRoute ? { ...summary.recorded, partial: true } : summary.recorded;
     const workout = shown.get(id);
     let gpx = null;
-    if (route && workout?.route) {
+    if (withGpx && route && workout?.route) {
       gpx = gpxPath(workout);
       await zip.addText(gpx, gpxPieces(exportedRecording(workout, route.points)));
     }

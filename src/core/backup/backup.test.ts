@@ -1,0 +1,162 @@
+import { strFromU8, strToU8 } from 'fflate';
+import { describe, expect, test } from 'vitest';
+import { backupOf, restoreInto } from '../../../test/backups';
+import { indexedDbDatabase, sqliteDatabase } from '../../../test/databases';
+import { prepared, privacyWithZoneAt, smallLibrary } from '../../../test/small-library';
+import { dumpStore } from '../../../test/stored-workouts';
+import { createStore } from '../library/create-store';
+import { createMemoryStore } from '../library/memory-store';
+import { readPreferences } from '../library/preferences';
+import { resolveWorkouts } from '../library/resolve-workouts';
+import { STORAGE_FULL } from '../library/tables';
+import { BACKUP_VERSION, WORKOUTS_FILE } from './format';
+import { MANIFEST_FILE } from './manifest-file';
+import { mergePreferences } from './restore-backup';
+
+async function storeWith(change, store = createMemoryStore()) {
+  await store.commit(change);
+  return store;
+}
+async function workoutsOf(store) {
+  const { summaries, edits } = await store.readLibrary();
+  return resolveWorkouts(summaries, edits);
+}
+const smallBackup = async () => (await backupOf(await storeWith(smallLibrary()))).files;
+const json = (bytes) => JSON.parse(strFromU8(bytes));
+const bytesOf = (value) => strToU8(JSON.stringify(value));
+
+test.each([
+  ['the browser to the phone', indexedDbDatabase, sqliteDatabase, true],
+  ['the phone to the browser, without GPX,', sqliteDatabase, indexedDbDatabase, false],
+])("from %s gives the same library, less Health's anchor", async (_, from, to, withGpx) => {
+  const source = await storeWith(smallLibrary(), createStore(await from().open()));
+  const target = createStore(await to().open());
+  const { files } = await backupOf(source, { withGpx });
+  expect(Object.keys(files).some((path) => path.endsWith('.gpx'))).toBe(withGpx);
+  expect(await restoreInto(target, files)).toMatchObject({ added: 3, skipped: [], failure: null });
+  const { values, ...library } = await dumpStore(source);
+  expect(await dumpStore(target)).toEqual({ ...library, values: { privacy: values.privacy } });
+});
+
+test('other tools find a GPX file for each route on the map, under a name of its own', async () => {
+  const store = await storeWith(smallLibrary());
+  await store.commit({ put: [prepared(5, { name: 'Loop' }), prepared(5.02, { name: 'loop' })] });
+  const { files } = await backupOf(store);
+  const gpx = Object.keys(files).filter((path) => path.startsWith('gpx/'));
+  expect(gpx.map((path) => path.slice('gpx/2024-05-04 '.length))).toEqual([
+    'Côte d Or back.gpx',
+    expect.stringMatching(/ Hike\.gpx$/),
+    'Loop.gpx',
+    'loop~2.gpx',
+  ]);
+  expect(json(files[WORKOUTS_FILE]).flatMap((entry) => entry.gpx ?? [])).toEqual(gpx);
+  const [ride] = await workoutsOf(store);
+  expect(strFromU8(files[gpx[0]]).match(/<trkpt /g)).toHaveLength(ride.route.points);
+  expect(strFromU8(files['workouts.csv']).trim().split('\r\n')).toHaveLength(1 + 5);
+});
+
+describe('over an existing library', () => {
+  test('keeps its workouts, later edits, zones and anchor, and adds the rest', async () => {
+    const [, twin, hike] = smallLibrary().put;
+    const store = await storeWith({
+      put: [twin, hike, prepared(9, { name: 'Only here' })],
+      edits: new Map([[hike.summary.id, { excluded: false, favorite: true }]]),
+      values: { privacy: privacyWithZoneAt(10), health: 'mine' },
+    });
+    expect(await restoreInto(store, await smallBackup())).toMatchObject({
+      added: 1,
+      duplicates: 2,
+    });
+    expect(await workoutsOf(store)).toMatchObject([
+      { favorite: true, recordingIds: [expect.any(String), 'A1F3'] },
+      { type: 'hiking', excluded: false, favorite: true },
+      { type: 'running' },
+      { name: 'Only here' },
+    ]);
+    const { privacy, health } = (await store.readLibrary()).values;
+    expect(privacy.zones.map(({ place }) => place.lat).sort()).toEqual([10, 46.5]);
+    expect(health).toBe('mine');
+  });
+
+  test('replaces the sample, and never brings one in beside real workouts', async () => {
+    const sample = { put: [prepared(9, { origin: 'sample' })] };
+    const { files } = await backupOf(await storeWith(sample));
+    const store = await storeWith(sample);
+    await restoreInto(store, await smallBackup());
+    await restoreInto(store, files);
+    expect(await workoutsOf(store)).toHaveLength(3);
+  });
+
+  test('preferences that the user has set stay, unless the library is new', () => {
+    const current = readPreferences({ units: 'mi' });
+    const backedUp = { units: 'km', palette: 'ice', lineWidth: 99 };
+    expect(mergePreferences(current, backedUp, true)).toMatchObject({
+      units: 'mi',
+      palette: 'ice',
+    });
+    expect(mergePreferences(current, backedUp, false)).toMatchObject({ units: 'km', lineWidth: 2 });
+  });
+});
+
+test('a restore that is cancelled or runs out of room is completed by the next', async () => {
+  const put = Array.from({ length: 120 }, (_, day) => prepared(day, { metres: 300 }));
+  const source = await storeWith({ put });
+  const { files } = await backupOf(source);
+  const database = indexedDbDatabase();
+  const store = createStore(await database.open());
+
+  const stop = new AbortController();
+  const cancelling = { signal: stop.signal, onProgress: () => stop.abort() };
+  expect(await restoreInto(store, files, cancelling)).toMatchObject({ added: 50, cancelled: true });
+  const filling = { onProgress: database.fillDisk };
+  expect(await restoreInto(store, files, filling)).toMatchObject({ failure: STORAGE_FULL });
+  database.heal();
+  expect(await restoreInto(store, files)).toMatchObject({ added: 70, duplicates: 50 });
+  expect(await dumpStore(store)).toEqual(await dumpStore(source));
+});
+
+describe('damage', () => {
+  test.each([
+    [{ [MANIFEST_FILE]: bytesOf({ version: BACKUP_VERSION + 1 }) }, 'newer version'],
+    [{ [MANIFEST_FILE]: strToU8('{"vers') }, `${MANIFEST_FILE} cannot be read`],
+    [{ [WORKOUTS_FILE]: bytesOf({}) }, `${WORKOUTS_FILE} cannot be read`],
+    [{ [WORKOUTS_FILE]: undefined }, `${WORKOUTS_FILE} is missing`],
+  ])('to the whole backup is refused before anything is written (%#)', async (changes, reason) => {
+    const store = createMemoryStore();
+    const empty = await dumpStore(store);
+    await expect(restoreInto(store, { ...(await smallBackup()), ...changes })).rejects.toThrow(
+      reason,
+    );
+    expect(await dumpStore(store)).toEqual(empty);
+  });
+
+  test('to an entry or a route costs that recording, and is reported', async () => {
+    const files = await smallBackup();
+    const entries = json(files[WORKOUTS_FILE]);
+    entries[4].recorded.start = 'yesterday';
+    files[WORKOUTS_FILE] = bytesOf(entries);
+    const { file, offset } = entries[2].route;
+    files[file][offset + 20] ^= 1;
+
+    const store = createMemoryStore();
+    expect((await restoreInto(store, files)).skipped).toEqual([
+      { source: 'generated.gpx', reason: expect.stringContaining('damaged') },
+      { source: 'workouts.json, entry 5', reason: expect.stringContaining('damaged') },
+    ]);
+    expect((await store.readLibrary()).summaries).toHaveLength(3);
+  });
+
+  test('to a stored route does not stop a backup of the rest', async () => {
+    const [good, bad] = [prepared(0), prepared(1)];
+    const source = await storeWith({ put: [good, { ...bad, route: bad.route.slice(0, 20) }] });
+    const { files, damaged } = await backupOf(source);
+    expect(damaged).toEqual([bad.summary.id]);
+    const store = createMemoryStore();
+    await restoreInto(store, files);
+    expect(await store.readRoute(good.summary.id)).toEqual(good.route);
+    expect((await workoutsOf(store))[1]).toMatchObject({
+      route: null,
+      recorded: { partial: true },
+    });
+  });
+});
