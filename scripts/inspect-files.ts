@@ -1,8 +1,12 @@
 import { closeSync, openSync, readSync, statSync } from 'node:fs';
+import { readBackup } from '../src/core/backup/read-backup';
+import { restoreBackup } from '../src/core/backup/restore-backup';
 import { importFiles } from '../src/core/importing/import-files';
 import type { SourceFile } from '../src/core/importing/source-file';
+import { Contents } from '../src/core/library/contents';
 import { createMemoryStore } from '../src/core/library/memory-store';
 import { resolveWorkouts } from '../src/core/library/resolve-workouts';
+import type { Change } from '../src/core/library/store';
 import type { Summary } from '../src/core/workout/summary';
 import type { Workout } from '../src/core/workout/workout';
 import { runNatively, UNPAUSED } from '../src/platform/importer/run-natively';
@@ -23,20 +27,34 @@ export function fileOnDisk(path: string): SourceFile {
   };
 }
 
+export function createMemoryLibrary() {
+  const store = createMemoryStore();
+  const contents = new Contents();
+  return {
+    summaries: () => contents.summaries,
+    edits: () => contents.edits,
+    readValue: store.readValue,
+    commit: async (change: Change) => contents.apply(await store.commit(change)),
+  };
+}
+
 /** Imports into an empty library in memory, and describes the result. */
 export async function inspectFiles(files: SourceFile[]) {
-  const store = createMemoryStore();
+  const library = createMemoryLibrary();
   const read: Summary[] = [];
   const report = await importFiles(files, {
-    library: { summaries: () => new Map(), commit: store.commit, readValue: store.readValue },
+    library,
     // With a second job in hand, one is inflated while the other is parsed.
     startRunner: () => ({ capacity: 3, machine: UNPAUSED, run: runNatively }),
+    async restore(backupFiles, context) {
+      const { pause } = UNPAUSED;
+      return restoreBackup(await readBackup(backupFiles, pause), library, { ...context, pause });
+    },
     signal: new AbortController().signal,
     onProgress() {},
     onRead: (summary) => read.push(summary),
   });
-  const { summaries, edits } = await store.readLibrary();
-  const workouts = resolveWorkouts(summaries, edits);
+  const workouts = resolveWorkouts(library.summaries().values(), library.edits());
   return {
     workouts: workouts.map(describe),
     skipped: [...report.skipped, ...droppedTwins(read, workouts)],

@@ -1,6 +1,12 @@
 import { create } from 'zustand';
 import { errorMessage } from '@/core/error-message';
-import type { ImportContext, ImportProgress, ImportReport } from '@/core/importing/report';
+import {
+  combineReports,
+  reportOf,
+  type ImportContext,
+  type ImportProgress,
+  type ImportReport,
+} from '@/core/importing/report';
 import { createSerialQueue } from '@/core/serial-queue';
 import type { PickedFile } from '@/platform/files';
 import { publishLibrary } from './library';
@@ -14,6 +20,8 @@ interface Importing {
 export const useImport = create<Importing>(() => ({ progress: null, report: null }));
 
 const PROGRESS_INTERVAL_MS = 150;
+
+const toReport = (error: unknown) => reportOf({ failure: errorMessage(error) });
 
 const inTurn = createSerialQueue();
 const unfinished = new Set<AbortController>();
@@ -39,32 +47,16 @@ export function runImport(
   }
 
   return inTurn(async () => {
-    const report = signal.aborted ? null : await job({ signal, onProgress }).catch(failureReport);
+    const report = signal.aborted ? null : await job({ signal, onProgress }).catch(toReport);
     clearTimeout(timer);
     unfinished.delete(controller);
     publishLibrary();
     useImport.setState(({ report: unread }) => ({
       progress: null,
-      report: report && unread && wasQueued ? combine(unread, report) : (report ?? unread),
+      // Files dropped during an import must not hide what that import had to say.
+      report: report && unread && wasQueued ? combineReports(unread, report) : (report ?? unread),
     }));
   });
-}
-
-function failureReport(error: unknown): ImportReport {
-  const failure = errorMessage(error);
-  return { added: 0, duplicates: 0, skipped: [], partial: [], cancelled: false, failure };
-}
-
-/** Files dropped during an import must not hide what that import had to say. */
-function combine(first: ImportReport, second: ImportReport): ImportReport {
-  return {
-    added: first.added + second.added,
-    duplicates: first.duplicates + second.duplicates,
-    skipped: first.skipped.concat(second.skipped),
-    partial: first.partial.concat(second.partial),
-    cancelled: first.cancelled || second.cancelled,
-    failure: second.failure ?? first.failure,
-  };
 }
 
 export async function importFiles(files: PickedFile[]): Promise<void> {

@@ -6,6 +6,9 @@ export const GB = 1024 * MB;
 export const LIMITS = {
   /** Eleven days at one point a second. */
   pointsPerWorkout: 1_000_000,
+  activitiesPerFile: 5000,
+  workoutsPerIndex: 200_000,
+  routeFilesPerWorkout: 1000,
   /** Expanded sizes. */
   xmlBytes: 512 * MB,
   fitBytes: 128 * MB,
@@ -13,7 +16,7 @@ export const LIMITS = {
   healthBytes: 64 * GB,
   archiveBytes: 32 * GB,
   /** Real recordings shrink to between a half and a fortieth. */
-  expansion: 200,
+  expansion: 300,
   /** Between one tag and the next. */
   xmlTagBytes: 2 * MB,
   xmlDepth: 100,

@@ -20,11 +20,18 @@ export const otherSport = (name: string) =>
 export const unreadable = () =>
   new Refusal('The file is damaged or cut short, and none of it can be read. Export it again.');
 
+export const nothingFound = () => new Refusal('No FIT, GPX or TCX recording was found in it.');
+
 export const tooLarge = (limit: number) =>
   new Refusal(`The file expands to more than ${sizeText(limit)}, the limit for its kind.`);
 
 export const zipBomb = () =>
   new Refusal('The file expands far more than real recordings do, as a zip bomb would.');
+
+export function checkActivityCount(count: number, limit = LIMITS.activitiesPerFile): void {
+  if (count <= limit) return;
+  throw new Refusal(`The file holds more than ${limit.toLocaleString('en')} activities.`);
+}
 
 export function checkPointCount(count: number): void {
   if (count <= LIMITS.pointsPerWorkout) return;

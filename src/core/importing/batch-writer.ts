@@ -1,5 +1,6 @@
 import { MB } from '../formats/limits';
-import type { PreparedWorkout } from '../workout/summary';
+import type { PreparedWorkout, Summary } from '../workout/summary';
+import type { Checkpoint } from './checkpoint';
 import type { Library } from './library';
 
 /** Readers wait while this much is waiting to be stored. */
@@ -9,7 +10,7 @@ const GATHER_MS = 200;
 
 /** Stores workouts in batches, the first at once. After a failed write it takes no more. */
 export class BatchWriter {
-  readonly stored: PreparedWorkout['summary'][] = [];
+  readonly stored: Summary[] = [];
   private waiting: PreparedWorkout[] = [];
   private waitingBytes = 0;
   private writing: Promise<void> = Promise.resolve();
@@ -18,8 +19,7 @@ export class BatchWriter {
 
   constructor(
     private readonly library: Library,
-    /** Stored in the same transaction as each batch. */
-    private readonly values: () => Record<string, unknown>,
+    private readonly checkpoint: Checkpoint,
     private readonly onFailure: (error: unknown) => void,
   ) {}
 
@@ -50,7 +50,7 @@ export class BatchWriter {
     this.waitingBytes = 0;
     if (put.length === 0 || this.failed) return;
     try {
-      await this.library.commit({ put, values: this.values() });
+      await this.library.commit({ put, values: this.checkpoint.values() });
       for (const { summary } of put) this.stored.push(summary);
     } catch (error) {
       this.failed = true;

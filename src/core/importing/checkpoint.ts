@@ -5,91 +5,76 @@ import { hashBytes } from '../route/hash';
 import type { Library } from './library';
 import type { SourceFile } from './source-file';
 
-const PROGRESS_KEY = 'importProgress';
-const INDEX_KEY = 'importIndex';
+const MARK_KEY = 'unfinishedImport';
+const LIST_KEY = 'unfinishedImportList';
 
-const schema = v.object({
-  files: v.number(),
-  /** Every step before this one is stored. */
-  next: v.number(),
-  /** Earlier steps that had something to report, and so are run again. */
-  again: v.array(v.number()),
-  /** In the steps that are not run again. */
-  workouts: v.number(),
-});
+const markSchema = v.object({ files: v.number(), startedAt: v.number() });
+type Mark = v.InferOutput<typeof markSchema>;
 
 /**
- * How far an import has come, stored with each batch and deleted at the end. When the same files
- * are chosen after an interruption, what is already stored is not read again.
+ * A mark that is stored with an import's workouts and deleted at its end. When the same files are
+ * chosen after an interruption, a source whose workouts were stored since the mark is not read again.
  */
 export class Checkpoint {
-  /** Workouts that an earlier attempt stored and this one passes over. */
-  readonly resumedWorkouts: number;
-  private readonly resumedAt: number;
-  private readonly again: Set<number>;
-  /** The workouts of steps that finished ahead of an earlier one. */
-  private readonly ahead = new Map<number, number>();
-  private written = false;
+  private readonly storedBySource = new Map<string, number>();
+  private marked = false;
 
   static async open(files: SourceFile[], library: Library): Promise<Checkpoint> {
     const names = files.map(({ path, size }) => `${path}:${size}`).join('\n');
-    const fresh = { files: hashBytes(strToU8(names)), next: 0, again: [], workouts: 0 };
-    const { success, output } = v.safeParse(schema, await library.readValue(PROGRESS_KEY));
-    const checkpoint = new Checkpoint(
-      success && output.files === fresh.files ? output : fresh,
-      library,
-    );
-    checkpoint.written = success;
-    return checkpoint;
+    const fresh = { files: hashBytes(strToU8(names)), startedAt: Date.now() };
+    const { success, output } = v.safeParse(markSchema, await library.readValue(MARK_KEY));
+    return success && output.files === fresh.files
+      ? new Checkpoint(output, library, true).resume()
+      : new Checkpoint(fresh, library, success);
   }
 
   private constructor(
-    private readonly state: v.InferOutput<typeof schema>,
+    private readonly mark: Mark,
     private readonly library: Library,
-  ) {
-    this.resumedWorkouts = state.workouts;
-    this.resumedAt = state.next;
-    this.again = new Set(state.again);
+    private needsClearing: boolean,
+  ) {}
+
+  /** How many workouts an interrupted attempt stored from this source. */
+  storedFrom(source: string): number {
+    return this.storedBySource.get(source) ?? 0;
   }
 
-  isDone(step: number): boolean {
-    return step < this.resumedAt && !this.again.has(step);
-  }
-
-  /** Call it when the step's workouts join the batch that `values` will be stored with. */
-  finish(step: number, workouts: number, hasReport: boolean): void {
-    if (step < this.state.next) return;
-    if (hasReport) this.again.add(step);
-    this.ahead.set(step, hasReport ? 0 : workouts);
-    for (const { state, ahead } = this; ahead.has(state.next); ahead.delete(state.next++)) {
-      state.workouts += ahead.get(state.next) ?? 0;
-    }
-  }
-
+  /** What to store with the next batch. */
   values(): Record<string, unknown> {
-    this.written = true;
-    return { [PROGRESS_KEY]: { ...this.state, again: [...this.again] } };
+    if (this.marked) return {};
+    this.marked = this.needsClearing = true;
+    return { [MARK_KEY]: this.mark };
   }
 
+  /** Keeps a Health export's list of workouts, which takes a phone minutes to find. */
   async remember(path: string, read: () => Promise<HealthExport>): Promise<HealthExport> {
-    const key = `${this.state.files}:${path}`;
-    const stored = (await this.library.readValue(INDEX_KEY)) as {
-      key: string;
-      list: HealthExport;
-    } | null;
+    const key = `${this.mark.files}:${path}`;
+    const stored = (await this.library.readValue(LIST_KEY)) as { key: string; list: HealthExport };
     if (stored?.key === key) return stored.list;
     const list = await read();
-    // With routes inline the list is as large as the history, and no quicker to keep than to read.
-    if (list.workouts.every(({ locations }) => locations.length === 0)) {
+    // Inline routes would make the list as large as the history, and JSON cannot hold a NaN date.
+    if (
+      list.workouts.every(({ locations, end, start }) => locations.length === 0 && end >= start)
+    ) {
+      this.needsClearing = true;
+      const values = { [MARK_KEY]: this.mark, [LIST_KEY]: { key, list } };
       // A disk too full for this fails the first batch too, and is reported then.
-      const values = { ...this.values(), [INDEX_KEY]: { key, list } };
       await this.library.commit({ values }).catch(() => {});
     }
     return list;
   }
 
+  /** A mark that cannot be deleted does no harm. */
   async clear(): Promise<void> {
-    if (this.written)
-      await this.library.commit({ values: { [PROGRESS_KEY]: null, [INDEX_KEY]: null } });
+    const values = { [MARK_KEY]: null, [LIST_KEY]: null };
+    if (this.needsClearing) await this.library.commit({ values }).catch(() => {});
+  }
+
+  private resume(): this {
+    for (const { importedAt, recorded } of this.library.summaries().values()) {
+      if (importedAt < this.mark.startedAt || recorded.partial) continue;
+      this.storedBySource.set(recorded.source, this.storedFrom(recorded.source) + 1);
+    }
+    return this;
   }
 }

@@ -9,21 +9,12 @@ export class Interruption extends Error {}
 export function refusalFor(error: unknown): Refusal {
   if (error instanceof Interruption) throw error;
   if (error instanceof Refusal) return error;
-  return new Refusal(`The file could not be read (${errorMessage(error)}). Try it again.`);
+  return new Refusal(`The file could not be read. Try it again. (${errorMessage(error)})`);
 }
 
-/** Gives way to the screen after each `sliceMs` of work, and stops the work when `signal` says so. */
-export function createPause(
-  signal: AbortSignal,
-  yieldToUi: () => Promise<void>,
-  sliceMs: number,
-): Pause {
-  let sliceEnd = performance.now() + sliceMs;
+export function interruptible(pause: Pause, stop: AbortSignal): Pause {
   return async () => {
-    if (performance.now() > sliceEnd) {
-      await yieldToUi();
-      sliceEnd = performance.now() + sliceMs;
-    }
-    if (signal.aborted) throw new Interruption('The import was cancelled.');
+    await pause();
+    if (stop.aborted) throw new Interruption('The import was stopped.');
   };
 }

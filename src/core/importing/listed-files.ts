@@ -7,8 +7,10 @@ const stemOf = (path: string) =>
     .replace(/\.(fit|gpx|tcx)(\.gz)?$/, '')
     .replace(/\s/g, ' ');
 
+export type FindFile = (index: Entry, listedPath: string) => Entry | undefined;
+
 /** Finds the files that an export's index names, however the folders were chosen or moved. */
-export function createFileFinder(entries: Entry[]) {
+export function createFileFinder(entries: Entry[]): FindFile {
   const byStem = new Map<string, Entry[]>();
   for (const entry of entries) {
     const stem = stemOf(entry.path);
@@ -16,7 +18,7 @@ export function createFileFinder(entries: Entry[]) {
     if (namesakes) namesakes.push(entry);
     else byStem.set(stem, [entry]);
   }
-  return (index: Entry, listedPath: string): Entry | undefined => {
+  return (index, listedPath) => {
     const folder = folderOf(index.path);
     const expected = folder + folderOf(listedPath).replace(/^\//, '');
     const namesakes = byStem.get(stemOf(listedPath)) ?? [];

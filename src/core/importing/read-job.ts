@@ -9,6 +9,7 @@ import { otherSport, Refusal } from '../formats/refusal';
 import { namesASport } from '../formats/sport-names';
 import type { StravaRow } from '../formats/strava/read-index';
 import { allocatePoints } from '../route/points';
+import { finishSteps } from '../time-slices';
 import { mergeInto, outcomeOf, refusedOutcome, type Job, type Outcome } from './job';
 import { refusalFor } from './interruption';
 
@@ -51,11 +52,7 @@ async function prepare(draft: Draft, source: string, { pause }: Machine) {
     { importedAt: Date.now() },
   );
   try {
-    for (;;) {
-      await pause();
-      const step = steps.next();
-      if (step.done) return step.value;
-    }
+    return await finishSteps(steps, pause);
   } catch (error) {
     return error instanceof NotAWorkout ? new Refusal(error.message) : refusalFor(error);
   }

@@ -28,3 +28,26 @@ export interface ImportContext {
   signal: AbortSignal;
   onProgress(progress: ImportProgress): void;
 }
+
+export function reportOf(parts: Partial<ImportReport>): ImportReport {
+  return {
+    added: 0,
+    duplicates: 0,
+    skipped: [],
+    partial: [],
+    cancelled: false,
+    failure: null,
+    ...parts,
+  };
+}
+
+export function combineReports(first: ImportReport, second: ImportReport): ImportReport {
+  return {
+    added: first.added + second.added,
+    duplicates: first.duplicates + second.duplicates,
+    skipped: first.skipped.concat(second.skipped),
+    partial: first.partial.concat(second.partial),
+    cancelled: first.cancelled || second.cancelled,
+    failure: first.failure ?? second.failure,
+  };
+}

@@ -1,14 +1,15 @@
 import { inflateInPieces } from '@/core/formats/archive/inflate';
 import { KB } from '@/core/formats/limits';
-import { createPause } from '@/core/importing/interruption';
+import { interruptible } from '@/core/importing/interruption';
 import { readJob } from '@/core/importing/read-job';
+import { createPause } from '@/core/time-slices';
 import { yieldToUi } from '../background';
 import type { StartRunner } from './types';
 
 const SLICE_MS = 20;
 
 export const startRunner: StartRunner = (stop) => {
-  const pause = createPause(stop, yieldToUi, SLICE_MS);
+  const pause = interruptible(createPause(yieldToUi, SLICE_MS), stop);
   const machine = { inflate: inflateInPieces, pause, chunkBytes: 32 * KB };
   return { capacity: 1, machine, run: (job) => readJob(job, machine) };
 };

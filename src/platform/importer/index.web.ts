@@ -1,5 +1,6 @@
 import { KB } from '@/core/formats/limits';
-import { createPause } from '@/core/importing/interruption';
+import { interruptible } from '@/core/importing/interruption';
+import { createPause } from '@/core/time-slices';
 import { yieldToUi } from '../background';
 import { packJob } from './messages';
 import { inflateNatively } from './native-inflate';
@@ -22,7 +23,7 @@ export const startRunner: StartRunner = (stop) => {
     capacity: size * JOBS_PER_WORKER,
     machine: {
       inflate: inflateNatively,
-      pause: createPause(stop, yieldToUi, SLICE_MS),
+      pause: interruptible(createPause(yieldToUi, SLICE_MS), stop),
       chunkBytes: 256 * KB,
     },
     run: async (job) => pool.run(await packJob(job)),

@@ -1,5 +1,6 @@
 import { fileOfBytes, type Entry } from '@/core/formats/archive/entry';
-import { MB } from '@/core/formats/limits';
+import { LIMITS, MB } from '@/core/formats/limits';
+import { tooLarge } from '@/core/formats/refusal';
 import { refusalFor } from '@/core/importing/interruption';
 import type { Job } from '@/core/importing/job';
 import { fileOfBlob } from '../files/blob-file';
@@ -17,6 +18,7 @@ export async function packJob(job: Job): Promise<PostedJob> {
   for (const entry of job.files) {
     const { file, size, read } = entry.data as PickedFile;
     try {
+      if (entry.size > LIMITS.xmlBytes) throw tooLarge(LIMITS.xmlBytes);
       files.push({ ...entry, data: file ?? (await read(0, size)).slice() });
     } catch (error) {
       files.push({ ...entry, data: new Uint8Array(0), refusal: refusalFor(error).message });

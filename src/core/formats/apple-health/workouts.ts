@@ -1,7 +1,8 @@
 import type { Sport } from '../../workout/sport';
 import type { DeviceTotals } from '../../workout/recording';
 import { NO_TOTALS, type SportLabel } from '../draft';
-import { checkPointCount } from '../refusal';
+import { LIMITS } from '../limits';
+import { checkActivityCount, checkPointCount } from '../refusal';
 import { sportWords } from '../sport-names';
 import { readNumber, readTimestamp } from '../values';
 import type { Attributes, XmlHandler } from '../xml/xml-reader';
@@ -87,6 +88,7 @@ export class WorkoutCollector implements XmlHandler {
     const { current } = this;
     if (name !== 'Workout' || !current) return;
     this.current = undefined;
+    checkActivityCount(this.workouts.length, LIMITS.workoutsPerIndex);
     if (current.label.otherSport !== 'swim bike run' || this.legs.length === 0) {
       this.workouts.push(current);
       return;
@@ -97,10 +99,10 @@ export class WorkoutCollector implements XmlHandler {
 
   private addDetail(workout: HealthWorkout, name: string, attributes: Attributes, parent?: string) {
     const { type = '', key, value = '', path } = attributes;
-    if (name === 'WorkoutActivity') this.legs.push(newWorkout(attributes));
+    if (name === 'WorkoutActivity') checkActivityCount(this.legs.push(newWorkout(attributes)));
     else if (name === 'Location') addLocation(workout, attributes);
     else if (name === 'FileReference' && path && !workout.routeFiles.includes(path)) {
-      workout.routeFiles.push(path);
+      checkActivityCount(workout.routeFiles.push(path), LIMITS.routeFilesPerWorkout);
     } else if (name === 'WorkoutEvent' && type.includes('Resume')) {
       workout.resumeTimes.push(readTimestamp(attributes.date) || 0);
     } else if (name === 'WorkoutStatistics') {

@@ -18,7 +18,7 @@ const HEAD_BYTES = 32 * KB;
 const READ_BYTES = MB;
 
 export function checkExpansion(size: number, storedSize: number): void {
-  if (size > 8 * MB && size > storedSize * LIMITS.expansion) throw zipBomb();
+  if (size > 2 * MB && size > storedSize * LIMITS.expansion) throw zipBomb();
 }
 
 /** Undoes the zip's compression and then gzip's, where there is any. */

@@ -2,14 +2,13 @@ import { PointsBuilder, slicePoints } from '../../route/points';
 import type { DeviceTotals } from '../../workout/recording';
 import type { Pause } from '../content';
 import { known, NO_TOTALS, type Draft, type Reading, type SportLabel } from '../draft';
-import { checkPointCount, plannedRoute, Refusal, unreadable } from '../refusal';
+import { checkActivityCount, checkPointCount, plannedRoute, Refusal, unreadable } from '../refusal';
 import { namesASport } from '../sport-names';
 import { FitMessages } from './messages';
 import * as fit from './profile';
 
 const MESSAGES_PER_SLICE = 2000;
 const DAY_MS = 86_400_000;
-const MAX_SESSIONS = 1000;
 
 interface Session {
   start: number;
@@ -22,11 +21,14 @@ interface Session {
 export async function readFit(bytes: Uint8Array, pause: Pause): Promise<Reading> {
   const drafts: Draft[] = [];
   let refusal: Refusal | undefined;
-  for (let start = 0, files = 0; start >= 0 && files < MAX_SESSIONS; files++) {
+  for (let start = 0, files = 0; start >= 0; files++) {
+    checkActivityCount(Math.max(files, drafts.length));
+    await pause();
     const messages = new FitMessages(bytes, start);
     const file = new FitFile(messages);
     for (let count = 1; messages.next(); count++) {
       file.take();
+      if (!file.mayBeActivity) break;
       if (count % MESSAGES_PER_SLICE === 0) await pause();
     }
     const result = file.finish();
@@ -52,6 +54,11 @@ class FitFile {
   private distanceM = NaN;
 
   constructor(private readonly messages: FitMessages) {}
+
+  get mayBeActivity(): boolean {
+    const { type } = this;
+    return !type || type === fit.FILE_TYPE.activity || type === fit.FILE_TYPE.activitySummary;
+  }
 
   take(): void {
     const { messages } = this;
@@ -82,7 +89,7 @@ class FitFile {
   finish(): Draft[] | Refusal {
     const { type } = this;
     if (type === fit.FILE_TYPE.course || type === fit.FILE_TYPE.segment) return plannedRoute();
-    if (type && type !== fit.FILE_TYPE.activity && type !== fit.FILE_TYPE.activitySummary) {
+    if (!this.mayBeActivity) {
       const reason = 'This FIT file holds device settings or monitoring data, not an activity.';
       return new Refusal(reason, 'unrelated');
     }
@@ -128,7 +135,8 @@ class FitFile {
       epochMs(this.messages.time) - elapsedMs ||
       this.firstRecord;
     const isParent = number(fit.SESSION.sport) === fit.MULTISPORT && this.sessions.size > 0;
-    if (!Number.isFinite(start) || isParent || this.sessions.size >= MAX_SESSIONS) return;
+    if (!Number.isFinite(start) || isParent) return;
+    checkActivityCount(this.sessions.size);
     this.sessions.set(start, {
       start,
       elapsedMs,

@@ -3,6 +3,7 @@ import type { DeviceTotals } from '../../workout/recording';
 import { allBytes, type Content, type Pause } from '../content';
 import { cleanName, known, type SportLabel } from '../draft';
 import { LIMITS } from '../limits';
+import { checkActivityCount } from '../refusal';
 import { namesASport, sportNamed } from '../sport-names';
 import { findColumns, isActivityFile, type Columns } from './columns';
 import { dayOrderOf, readDate, type DayOrder } from './dates';
@@ -30,6 +31,7 @@ export async function readStravaIndex(content: Content, pause: Pause): Promise<S
   const table = readTable(new TextDecoder().decode(await allBytes(content, LIMITS.csvBytes)));
   if (!table) return [];
   const { columns } = table;
+  checkActivityCount(table.rows.length, LIMITS.workoutsPerIndex);
   // Rows of totals or units have no date.
   const rows = table.rows.filter(
     (row) => /\p{Nd}/u.test(row[columns.date] ?? '') || isActivityFile(row[columns.file] ?? ''),

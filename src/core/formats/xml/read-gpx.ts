@@ -1,6 +1,6 @@
 import type { Content } from '../content';
 import { cleanName, known, NO_TOTALS, type Reading } from '../draft';
-import { plannedRoute, Refusal, unreadable } from '../refusal';
+import { checkActivityCount, plannedRoute, Refusal, unreadable } from '../refusal';
 import { isTrainerApp, sportNamed, stravaSport } from '../sport-names';
 import { readNumber } from '../values';
 import { readTrackXml } from './read-track-xml';
@@ -41,6 +41,7 @@ export async function readGpx(content: Content): Promise<Reading> {
     const { start, end } = builder;
     const points = builder.points.build();
     reading.push({ ...label, indoor, name, start, end, device, partial, points });
+    checkActivityCount(reading.length);
   }
 
   const whole = await readTrackXml(content, {

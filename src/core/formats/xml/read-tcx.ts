@@ -1,6 +1,6 @@
 import type { Content } from '../content';
 import { known, NO_TOTALS, type Reading } from '../draft';
-import { plannedRoute, Refusal, unreadable } from '../refusal';
+import { checkActivityCount, plannedRoute, Refusal, unreadable } from '../refusal';
 import { isTrainerApp, sportNamed } from '../sport-names';
 import { readNumber, readTimestamp } from '../values';
 import { readTrackXml } from './read-track-xml';
@@ -41,6 +41,7 @@ export async function readTcx(content: Content): Promise<Reading> {
     const end = Math.max(builder.end || start, start + (device.durationS ?? 0) * 1000);
     const points = builder.points.build();
     reading.push({ ...label, name: null, start, end, device, partial, points });
+    checkActivityCount(reading.length);
   }
 
   const whole = await readTrackXml(content, {

@@ -1,0 +1,38 @@
+import type { Entry } from '../formats/archive/entry';
+import { inflatedFile } from '../formats/archive/inflated-file';
+import type { Machine } from '../formats/archive/open-content';
+import { listZip, tooManyEntries } from '../formats/archive/zip';
+import { LIMITS, MB } from '../formats/limits';
+import { isZip } from '../formats/recognise';
+import { Refusal, zipBomb } from '../formats/refusal';
+
+/** What is left for a chosen zip and all the zips inside it. */
+export interface Allowance {
+  entries: number;
+  bytes: number;
+}
+
+/** Deflate shrinks nothing further than this; only zips within zips can. */
+const MOST_COMPRESSION = 1032;
+
+export function allowanceFor(zip: Entry): Allowance {
+  return { entries: LIMITS.zipEntries, bytes: zip.data.size * MOST_COMPRESSION + 64 * MB };
+}
+
+/** Lists a zip that may be inside others, within the limits that they share. */
+export async function openZip(zip: Entry, depth: number, allowance: Allowance, machine: Machine) {
+  if (depth > LIMITS.zipDepth) {
+    throw new Refusal(`Zips are nested more than ${LIMITS.zipDepth} deep. Unzip the outer ones.`);
+  }
+  const isStored = !zip.deflated && isZip(await zip.data.read(0, 4));
+  const file = isStored ? zip.data : await inflatedFile(zip, machine);
+  const { entries, partial } = await listZip(file, machine.pause);
+
+  allowance.entries -= entries.length;
+  for (const { size } of entries) allowance.bytes -= size || 0;
+  if (allowance.entries < 0) throw tooManyEntries();
+  if (allowance.bytes < 0) throw zipBomb();
+  const refusal = entries[0]?.refusal;
+  if (refusal && entries.every((entry) => entry.refusal)) throw new Refusal(refusal);
+  return { entries, partial };
+}
