@@ -1,12 +1,19 @@
-import { OUTSIDE, type Emit, type Grid } from './grid';
+import { FRACTION_BITS, HALF_CELL, OUTSIDE, type Emit, type Grid, type Walk } from './grid';
 
 /** The band of a line whose value is unknown. */
-export const UNKNOWN_BAND = -4;
+const UNKNOWN_BAND = -4;
 const UNDRAWN = -100;
 /** A cell is drawn again when its mean is this many bands from the middle of the one it shows. */
 const DRIFT = 0.9;
 const MIN_RUN = 3;
 const BRIDGE = 4;
+
+interface Options {
+  /** Passes from this position up are climbs, and outweigh every descent. */
+  climbsFrom: number;
+  wholeRoutes: boolean;
+  separate: boolean;
+}
 
 /** The running mean of slope, elevation or pace in each cell, as a position among the bands. */
 export class CellMeans {
@@ -18,12 +25,7 @@ export class CellMeans {
 
   constructor(
     private readonly grid: Grid,
-    private readonly options: {
-      /** Passes from this position up are climbs, and outweigh every descent. */
-      climbsFrom: number;
-      wholeRoutes: boolean;
-      separate: boolean;
-    },
+    private readonly options: Options,
   ) {
     this.mean = new Float32Array(grid.size).fill(UNKNOWN_BAND + 0.5);
     this.passes = new Int32Array(grid.size);
@@ -35,65 +37,68 @@ export class CellMeans {
     this.workout++;
   }
 
-  /** Adds one line. `positions[i]` belongs to the samples before `ends[i]`. */
-  add(ends: number[], positions: number[]): void {
-    const { near, beside } = this.grid;
-    const { mean, passes, lastWorkout, workout } = this;
+  /** Returns the walk that adds a line of the workout, given where each edge lies on the scale. */
+  walkWith(positionOf: (edge: number) => number): Walk {
+    const { grid, mean, passes, lastWorkout, workout } = this;
     const { climbsFrom } = this.options;
-    for (let i = 1; i < ends.length; i++) {
-      const position = positions[i];
-      if (Number.isNaN(position)) continue;
-      const climbing = position >= climbsFrom;
-      for (let half = 2 * ends[i - 1], end = 2 * ends[i]; half < end; half++) {
-        const cell = half & 1 ? beside[half >> 1] : near[half >> 1];
-        const before = mean[cell];
-        if (before >= climbsFrom !== climbing) {
-          if (!climbing) continue;
-          passes[cell] = 0;
-        } else if (lastWorkout[cell] === workout) continue;
-        lastWorkout[cell] = workout;
-        mean[cell] = before + (position - before) / ++passes[cell];
+    const add = (cell: number, position: number) => {
+      const before = mean[cell];
+      if (before >= climbsFrom !== position >= climbsFrom) {
+        if (before >= climbsFrom) return;
+        passes[cell] = 0;
+      } else if (lastWorkout[cell] === workout) return;
+      lastWorkout[cell] = workout;
+      mean[cell] = before + (position - before) / ++passes[cell];
+    };
+    return (first, end, x, y, stepX, stepY, steep, edge) => {
+      const { cells, columns } = grid;
+      const across = steep ? 1 : columns;
+      const position = positionOf(edge);
+      for (let sample = first; sample < end; sample++, x += stepX, y += stepY) {
+        const cell = (y >> FRACTION_BITS) * columns + (x >> FRACTION_BITS);
+        cells[sample] = cell;
+        if (!(position >= 0)) continue;
+        add(cell, position);
+        add((steep ? x : y) & HALF_CELL ? cell + across : cell - across, position);
       }
-    }
+    };
   }
 
   /** Draws those of a line's samples `[first, end)` whose cells have changed colour. */
   redraw(first: number, end: number, emit: Emit): void {
-    const { near } = this.grid;
+    const { cells } = this.grid;
     const { mean, shown } = this;
     const drift = this.options.wholeRoutes ? -1 : DRIFT;
     let from = -1;
     let last = -1;
     let bare = false;
-    const finish = () => {
-      if (from < 0) return;
-      if (bare || last - from + 1 >= MIN_RUN) {
-        this.drawRuns(Math.max(first, from - 1), Math.min(end, last + 2), emit);
-      }
-      from = -1;
-      bare = false;
-    };
-    for (let sample = first; sample < end; sample++) {
-      const cell = near[sample];
+    for (let sample = first; sample <= end; sample++) {
+      const cell = sample < end ? cells[sample] : OUTSIDE;
       const change = mean[cell] - shown[cell];
-      if ((change <= drift && change >= -drift) || cell === OUTSIDE) continue;
-      if (sample - last > BRIDGE || near[sample - 1] === OUTSIDE) finish();
+      if (change <= drift && change >= -drift) continue;
+      if (from >= 0 && (cell === OUTSIDE || sample - last > BRIDGE)) {
+        if (bare || last - from + 1 >= MIN_RUN) {
+          this.drawRuns(Math.max(first, from - 1), Math.min(end, last + 2), emit);
+        }
+        from = -1;
+        bare = false;
+      }
+      if (cell === OUTSIDE) continue;
       if (from < 0) from = sample;
       last = sample;
       bare ||= drift < 0 || shown[cell] === UNDRAWN;
     }
-    finish();
   }
 
   private drawRuns(first: number, end: number, emit: Emit): void {
-    const { near, beside } = this.grid;
-    const { mean, shown } = this;
+    const { cells } = this.grid;
+    const { mean } = this;
     let from = first;
     let sum = 0;
     let known = 0;
     const band = () => (known > 0 ? Math.floor(sum / known) : UNKNOWN_BAND);
     for (let sample = first; sample < end; sample++) {
-      const cell = near[sample];
+      const cell = cells[sample];
       if (cell === OUTSIDE) continue;
       const own = Math.floor(mean[cell]);
       if (sample - from >= MIN_RUN && end - sample > 1 && own !== band()) {
@@ -105,9 +110,18 @@ export class CellMeans {
         sum += mean[cell];
         known++;
       }
-      shown[cell] = own + 0.5;
-      if (!this.options.separate) shown[beside[sample]] = Math.floor(mean[beside[sample]]) + 0.5;
+      this.markDrawn(cell);
     }
     emit(from, end, band());
+  }
+
+  private markDrawn(cell: number): void {
+    const { mean, shown } = this;
+    shown[cell] = Math.floor(mean[cell]) + 0.5;
+    if (this.options.separate) return;
+    for (const side of this.grid.around) {
+      const other = cell + side;
+      if (this.lastWorkout[other] === this.workout) shown[other] = Math.floor(mean[other]) + 0.5;
+    }
   }
 }

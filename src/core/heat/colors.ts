@@ -99,7 +99,8 @@ export function scaleRange(scale: ColorScale, sport: Sport): Range | null {
 /** Where a value lies on the scale, from 0 to just under `BANDS`. NaN where it is unknown. */
 export function bandPosition(range: Range | null, value: number): number {
   if (!range) return NaN;
-  const [low, high] = range;
+  const low = range[0];
+  const high = range[1];
   const position = high > low ? ((value - low) * BANDS) / (high - low) : value * 0 + BANDS / 2;
   return position < 0 ? 0 : position > BANDS - 0.01 ? BANDS - 0.01 : position;
 }

@@ -2,7 +2,7 @@ import { viewBox, type Viewport } from './camera';
 import type { Box } from './track';
 
 /** On each side of the view, as a share of its width or height. */
-const MARGIN = 0.21;
+const MARGIN = 0.15;
 const ZOOM_SLACK = 0.5;
 
 /** The ground that a picture covers, and the zoom for which it was counted. */

@@ -4,24 +4,42 @@ import type { Box } from './track';
 /** Stands for every place outside the grid. Nothing is ever counted in it. */
 export const OUTSIDE = 0;
 
-// Steps along an edge are whole numbers, which an engine without a JIT adds without allocating.
-const FRACTION_BITS = 12;
+/** Positions on the grid are whole numbers with this many bits below a cell. */
+export const FRACTION_BITS = 12;
 const CELL = 1 << FRACTION_BITS;
-const HALF_CELL = CELL / 2;
+export const HALF_CELL = CELL / 2;
 
 /**
- * Square cells over a box, and the samples of one workout's lines on them, about one per cell.
+ * Visits samples `[first, end)`, which lie a step apart from `x`, `y` on the edge that ends at
+ * vertex `edge`, and writes the cell of each into the grid's `cells`. It is given a whole edge
+ * because, without a JIT, a call per sample would cost as much as the work.
  *
- * A sample covers the two cells that the line runs between. With one cell, a road along a cell's
- * edge would have its passes split between two, and look half as used.
+ * A sample covers its cell and the nearer one across the line: beside it where the edge is steep,
+ * else above or below. With one cell, a road along a cell's side would have its passes split
+ * between two, and look half as used.
  */
+export type Walk = (
+  first: number,
+  end: number,
+  x: number,
+  y: number,
+  stepX: number,
+  stepY: number,
+  steep: boolean,
+  edge: number,
+) => void;
+
+/** Samples `[from, to)` of one line are to be drawn in this step or band. */
+export type Emit = (from: number, to: number, level: number) => void;
+
+/** Square cells over a box, and the cells that one workout's lines run through. */
 export class Grid {
+  readonly columns: number;
   readonly size: number;
-  /** Each sample's nearest cell, and the next nearest across the line. */
-  near = new Int32Array(4096);
-  beside = new Int32Array(4096);
+  /** Offsets from a cell to the four that touch it. */
+  readonly around: number[];
+  cells = new Int32Array(4096);
   samples = 0;
-  private readonly columns: number;
   private readonly rows: number;
 
   constructor(
@@ -32,89 +50,93 @@ export class Grid {
     this.columns = Math.ceil((box[2] - box[0]) * cellsPerWorld) + 2;
     this.rows = Math.ceil((box[3] - box[1]) * cellsPerWorld) + 2;
     this.size = this.columns * this.rows;
+    this.around = [-1, 1, -this.columns, this.columns];
   }
 
-  /** Adds a line's samples, and returns how many there are in all at each of its vertices. */
-  trace({ x, y }: Line): number[] {
-    const { columns } = this;
+  /** Takes one sample in each row or column that a line enters. Returns the total at each vertex. */
+  trace({ x, y }: Line, walk: Walk): number[] {
     const scale = this.cellsPerWorld * CELL;
     const left = this.box[0] - 1 / this.cellsPerWorld;
     const top = this.box[1] - 1 / this.cellsPerWorld;
-    const right = (columns - 1) * CELL;
+    const right = (this.columns - 1) * CELL;
     const bottom = (this.rows - 1) * CELL;
-    let { near, beside, samples } = this;
-    const ends = [samples];
-    let toX = (x[0] - left) * scale;
-    let toY = (y[0] - top) * scale;
-    let toInside = toX >= CELL && toX < right && toY >= CELL && toY < bottom;
+    const vertices = x.length;
+    const ends = new Array<number>(vertices);
+    let samples = (ends[0] = this.samples);
+    let room = this.cells.length;
+    let fromX = (x[0] - left) * scale;
+    let fromY = (y[0] - top) * scale;
+    let fromInside = fromX >= CELL && fromX < right && fromY >= CELL && fromY < bottom;
 
-    for (let i = 1; i < x.length; i++) {
-      const fromX = toX;
-      const fromY = toY;
-      const fromInside = toInside;
-      toX = (x[i] - left) * scale;
-      toY = (y[i] - top) * scale;
-      toInside = toX >= CELL && toX < right && toY >= CELL && toY < bottom;
+    for (let i = 0; i < vertices; i++) {
+      const toX = (x[i] - left) * scale;
+      const toY = (y[i] - top) * scale;
+      const toInside = toX >= CELL && toX < right && toY >= CELL && toY < bottom;
       const dx = toX - fromX;
       const dy = toY - fromY;
-      const width = dx < 0 ? -dx : dx;
-      const height = dy < 0 ? -dy : dy;
-      const steep = height > width;
-      const inside = fromInside && toInside;
-      const missesGrid =
-        !inside &&
-        ((fromX < CELL && toX < CELL) ||
-          (fromX >= right && toX >= right) ||
-          (fromY < CELL && toY < CELL) ||
-          (fromY >= bottom && toY >= bottom));
-      const count = missesGrid ? 1 : ((steep ? height : width) >> FRACTION_BITS) + 1;
-      const end = samples + count;
-      if (end > near.length) ({ near, beside } = this.grow(end));
+      const steep = (dy < 0 ? -dy : dy) > (dx < 0 ? -dx : dx);
+      let count = steep
+        ? (toY >> FRACTION_BITS) - (fromY >> FRACTION_BITS)
+        : (toX >> FRACTION_BITS) - (fromX >> FRACTION_BITS);
+      if (count < 0) count = -count;
+      if (i === 0) count = 1;
 
-      if (missesGrid) {
-        near[samples] = beside[samples] = OUTSIDE;
-      } else {
+      if (count > 0) {
+        const inside = fromInside && toInside;
+        const misses =
+          !inside &&
+          ((fromX < CELL && toX < CELL) ||
+            (fromX >= right && toX >= right) ||
+            (fromY < CELL && toY < CELL) ||
+            (fromY >= bottom && toY >= bottom));
+        const end = samples + (misses ? 1 : count);
+        if (end > room) room = this.grow(end);
         const stepX = (dx / count) | 0;
         const stepY = (dy / count) | 0;
-        let atX = (fromX | 0) + (stepX >> 1);
-        let atY = (fromY | 0) + (stepY >> 1);
-        for (let sample = samples; sample < end; sample++, atX += stepX, atY += stepY) {
-          if (inside || (atX >= CELL && atX < right && atY >= CELL && atY < bottom)) {
-            const cell = (atY >> FRACTION_BITS) * columns + (atX >> FRACTION_BITS);
-            near[sample] = cell;
-            if (steep) beside[sample] = atX & HALF_CELL ? cell + 1 : cell - 1;
-            else beside[sample] = atY & HALF_CELL ? cell + columns : cell - columns;
-          } else {
-            near[sample] = beside[sample] = OUTSIDE;
+        let atX = (fromX | 0) + stepX;
+        let atY = (fromY | 0) + stepY;
+        if (inside) {
+          walk(samples, end, atX, atY, stepX, stepY, steep, i);
+        } else {
+          for (let sample = samples; sample < end; sample++, atX += stepX, atY += stepY) {
+            if (misses || atX < CELL || atX >= right || atY < CELL || atY >= bottom) {
+              this.cells[sample] = OUTSIDE;
+            } else {
+              walk(sample, sample + 1, atX, atY, 0, 0, steep, i);
+            }
           }
         }
+        samples = end;
+        fromX = toX;
+        fromY = toY;
+        fromInside = toInside;
       }
-      ends[i] = samples = end;
+      if (i > 0) ends[i] = samples;
     }
     this.samples = samples;
     return ends;
   }
 
-  private grow(least: number): this {
-    for (const column of ['near', 'beside'] as const) {
-      const larger = new Int32Array(least * 2);
-      larger.set(this[column]);
-      this[column] = larger;
-    }
-    return this;
+  private grow(least: number): number {
+    const larger = new Int32Array(least * 2);
+    larger.set(this.cells);
+    this.cells = larger;
+    return larger.length;
   }
 }
 
 /** The fractional vertex index at which a sample begins, given what `trace` returned. */
 export function vertexAt(ends: number[], sample: number): number {
-  let [low, high] = [0, ends.length - 1];
+  let low = 0;
+  let high = ends.length - 1;
+  if (sample <= ends[low]) return low;
+  if (sample >= ends[high]) return high;
+  // A sample is taken at the end of its stretch of line, and stands for the line around it.
+  const at = Math.min(sample + 0.5, ends[high]);
   while (high - low > 1) {
     const middle = (low + high) >> 1;
-    if (ends[middle] <= sample) low = middle;
+    if (ends[middle] < at) low = middle;
     else high = middle;
   }
-  return low + Math.max(0, Math.min(1, (sample - ends[low]) / (ends[high] - ends[low])));
+  return low + (at - ends[low]) / (ends[high] - ends[low]);
 }
-
-/** Samples `[from, to)` of one line are to be drawn in this step or band. */
-export type Emit = (from: number, to: number, level: number) => void;

@@ -3,7 +3,7 @@ import type { Sport } from '../workout/sport';
 import { pointsPerWorld } from './camera';
 import { CellMeans } from './cell-means';
 import { bandColors, bandPosition, NEUTRAL_COLOR, scaleRange, type ColorScale } from './colors';
-import { Grid, vertexAt, type Emit } from './grid';
+import { Grid, vertexAt } from './grid';
 import type { Line } from './lines';
 import { PassCounts } from './pass-counts';
 import { heatSteps, type Stroke } from './steps';
@@ -53,39 +53,33 @@ export class HeatCounter {
   }
 
   add(lines: TrackLine[], sport: Sport): Piece[] {
-    const { grid, cells } = this;
-    grid.samples = 0;
-    const traces = lines.map((line) => grid.trace(line));
-    const pieces: Piece[] = [];
-    const emitter =
-      (index: number): Emit =>
-      (from, to, level) => {
-        const ends = traces[index];
+    const plain = this.cells instanceof PassCounts;
+    const pieces = plain && this.wholeRoutes ? lines.map((line) => this.piece(line, 0)) : [];
+    // All of a workout is counted before any is drawn, so a hill's way down shows as its way up.
+    this.trace(lines, sport).forEach((ends, index) => {
+      this.cells.redraw(ends[0], ends[ends.length - 1], (from, to, level) => {
         const part = sliceLine(lines[index], vertexAt(ends, from), vertexAt(ends, to));
         pieces.push(this.piece(part, level));
-      };
-
-    if (cells instanceof PassCounts) {
-      if (this.wholeRoutes) for (const line of lines) pieces.push(this.piece(line, 0));
-      const lifted = cells.count();
-      let next = 0;
-      traces.forEach((ends, index) => {
-        const end = ends[ends.length - 1];
-        const emit = emitter(index);
-        while (next < lifted.length && lifted[next] < end) {
-          cells.lift(lifted[next++], ends[0], end, emit);
-        }
       });
-    } else {
-      const range = scaleRange(this.options.scale, sport);
-      cells.startWorkout();
-      traces.forEach((ends, index) => {
-        const positions = lines[index].value.map((value) => bandPosition(range, value));
-        cells.add(ends, positions);
-      });
-      traces.forEach((ends, index) => cells.redraw(ends[0], ends[ends.length - 1], emitter(index)));
-    }
+    });
     return pieces;
+  }
+
+  private trace(lines: TrackLine[], sport: Sport): number[][] {
+    const { grid, cells } = this;
+    grid.samples = 0;
+    if (cells instanceof PassCounts) {
+      const walk = cells.startWorkout();
+      return lines.map((line) => grid.trace(line, walk));
+    }
+    const range = scaleRange(this.options.scale, sport);
+    cells.startWorkout();
+    return lines.map((line) =>
+      grid.trace(
+        line,
+        cells.walkWith((edge) => bandPosition(range, line.value[edge])),
+      ),
+    );
   }
 
   private piece(line: Line, level: number): Piece {

@@ -36,6 +36,8 @@ interface Coarse extends Coverage {
 }
 
 const SLICE_MS = 20;
+/** Among more routes than this, a coarser line does not show, and takes half the time. */
+const CROWDED_ROUTES = 1000;
 const LATEST_ROUTES = 4;
 const TAP_POINTS = 22;
 /** Passes this close to the tapped line are on the same road. */
@@ -172,7 +174,8 @@ export class HeatEngine {
     const inBox = routes.filter((route) => touches(box, route.box));
     await this.shelf.load(inBox);
     const counter = new HeatCounter({ box, zoom, lineWidth, scale, routes: routes.length });
-    const sight = { box, zoom, mode: scale.mode, hide: hiderOf(scene) };
+    const detail = inBox.length > CROWDED_ROUTES ? zoom - 0.5 : zoom;
+    const sight = { box, zoom: detail, mode: scale.mode, hide: hiderOf(scene) };
     await this.inSlices(inBox, stopped, (route) => {
       const pieces = counter.add(this.shelf.lines(route, sight), route.sport);
       if (pieces.length > 0) onPieces(route, pieces);

@@ -1,87 +1,129 @@
-import { OUTSIDE, type Emit, type Grid } from './grid';
+import { FRACTION_BITS, HALF_CELL, type Emit, type Grid, type Walk } from './grid';
 
 /** A hotter stretch of fewer samples is a crossing, not a road. */
 const MIN_RUN = 5;
 /** A piece runs on across this many samples that are drawn already, rather than break in two. */
-const BRIDGE = 5;
+const BRIDGE = 8;
 /** A piece goes on while the count is this share of its step, so a road near a step is not dashed. */
 const HOLD = 0.8;
 
+// A cell is one number, so that counting it is one read and one write. From the top: the last
+// workout to pass, then the passes that it lacks for its next step, biased to stay positive.
+// While passes are lacking the `LACKING` bit is set.
+const LACKING = 1 << 11;
+const COUNTDOWN = 2 * LACKING - 1;
+const WORKOUT = 2 * LACKING;
+/** Drawn in the top step. It looks like a cell that a later workout has passed, so none counts it. */
+const FINISHED = 2 ** 30 - 1;
+
+interface Options {
+  topStep: number;
+  /** Whether every route is drawn whole beneath, which leaves only the hotter steps to do. */
+  wholeRoutes: boolean;
+  /** Whether a pass right beside a drawn one is drawn too. */
+  separate: boolean;
+}
+
 /** How many workouts have passed each cell, and in which step (1, 2, 4 ... passes) it is drawn. */
 export class PassCounts {
-  private readonly passes: Int32Array;
-  private readonly lastWorkout: Int32Array;
-  /** The count at which the cell is next drawn. */
-  private readonly due: Int32Array;
-  private workout = 0;
+  private readonly state: Int32Array;
+  /** The step in which each cell is next drawn. */
+  private readonly due: Uint8Array;
+  private stamp = 0;
+  /** Ascending samples of the current workout whose cells have reached their next step. */
+  private lifted: number[] = [];
 
   constructor(
     private readonly grid: Grid,
-    private readonly options: {
-      topStep: number;
-      /** Whether every route is drawn whole beneath, which leaves only the hotter steps to do. */
-      wholeRoutes: boolean;
-      /** Whether a pass right beside a drawn one is drawn too. */
-      separate: boolean;
-    },
+    private readonly options: Options,
   ) {
-    this.passes = new Int32Array(grid.size);
-    this.lastWorkout = new Int32Array(grid.size);
-    this.due = new Int32Array(grid.size).fill(options.wholeRoutes ? 2 : 1);
+    const firstStep = options.wholeRoutes ? 1 : 0;
+    this.due = new Uint8Array(grid.size).fill(firstStep);
+    this.state = new Int32Array(grid.size).fill(LACKING - 1 + (1 << firstStep));
   }
 
-  /** Counts the grid's samples as one workout. Returns those whose cell is due to be drawn. */
-  count(): number[] {
-    const { near, beside, samples } = this.grid;
-    const { passes, lastWorkout, due } = this;
-    const workout = (lastWorkout[OUTSIDE] = ++this.workout);
-    const lifted = [];
-    for (let sample = 0; sample < samples; sample++) {
-      const cell = near[sample];
-      const other = beside[sample];
-      if (lastWorkout[cell] !== workout) {
-        lastWorkout[cell] = workout;
-        passes[cell]++;
+  /** Returns the walk that counts a new workout, once in each cell. */
+  startWorkout(): Walk {
+    const { grid, state } = this;
+    const stamp = (this.stamp += WORKOUT);
+    const lifted: number[] = (this.lifted = []);
+    return (first, end, x, y, stepX, stepY, steep) => {
+      const { cells, columns } = grid;
+      const across = steep ? 1 : columns;
+      for (let sample = first; sample < end; sample++, x += stepX, y += stepY) {
+        const cell = (y >> FRACTION_BITS) * columns + (x >> FRACTION_BITS);
+        cells[sample] = cell;
+        let own = state[cell];
+        if (own < stamp && (own &= COUNTDOWN) > 0) state[cell] = stamp + --own;
+        if ((own & LACKING) === 0) lifted.push(sample);
+        const beside = (steep ? x : y) & HALF_CELL ? cell + across : cell - across;
+        let other = state[beside];
+        if (other < stamp && (other &= COUNTDOWN) > 0) state[beside] = stamp + other - 1;
       }
-      if (lastWorkout[other] !== workout) {
-        lastWorkout[other] = workout;
-        passes[other]++;
+    };
+  }
+
+  /** Draws the pieces of one of the workout's lines, whose samples are `[first, end)`. */
+  redraw(first: number, end: number, emit: Emit): void {
+    const { lifted, state } = this;
+    const { cells } = this.grid;
+    for (let i = 0; i < lifted.length && lifted[i] < end; i++) {
+      const sample = lifted[i];
+      if (sample >= first && (state[cells[sample]] & LACKING) === 0) {
+        this.lift(sample, first, end, emit);
       }
-      if (passes[cell] >= due[cell]) lifted.push(sample);
     }
-    return lifted;
   }
 
-  /** Draws the piece, if any, around one of those samples, within its line's `[first, end)`. */
-  lift(sample: number, first: number, end: number, emit: Emit): void {
-    const { near, beside } = this.grid;
-    const { passes, due, options } = this;
-    const cell = near[sample];
-    const reached = Math.min(options.topStep, 31 - Math.clz32(passes[cell]));
+  private passes(cell: number): number {
+    const state = this.state[cell];
+    if (state === FINISHED) return LACKING;
+    return (1 << this.due[cell]) + LACKING - 1 - (state & COUNTDOWN);
+  }
 
-    for (let step = reached; step >= 0 && 1 << step >= due[cell]; step--) {
-      const threshold = 1 << step;
-      const held = Math.ceil(threshold * HOLD);
+  private lift(sample: number, first: number, end: number, emit: Emit): void {
+    const { cells } = this.grid;
+    const { due } = this;
+    const reached = Math.min(this.options.topStep, 31 - Math.clz32(this.passes(cells[sample])));
+
+    for (let step = reached; step >= due[cells[sample]]; step--) {
+      const held = Math.ceil((1 << step) * HOLD);
       let from = sample;
       let before = sample - 1;
-      for (; before >= first && from - before <= BRIDGE && passes[near[before]] >= held; before--) {
-        if (due[near[before]] <= threshold) from = before;
+      for (; before >= first && from - before <= BRIDGE; before--) {
+        if (this.passes(cells[before]) < held) break;
+        if (due[cells[before]] <= step) from = before;
       }
       let last = sample;
       let after = sample + 1;
-      for (; after < end && after - last <= BRIDGE && passes[near[after]] >= held; after++) {
-        if (due[near[after]] <= threshold) last = after;
+      for (; after < end && after - last <= BRIDGE; after++) {
+        if (this.passes(cells[after]) < held) break;
+        if (due[cells[after]] <= step) last = after;
       }
       if (step > 0 && after - before - 1 < Math.min(MIN_RUN, end - first)) continue;
 
-      const next = step === options.topStep ? 2 ** 30 : threshold * 2;
-      for (let at = from; at <= last; at++) {
-        if (due[near[at]] < next) due[near[at]] = next;
-        if (!options.separate && due[beside[at]] < next) due[beside[at]] = next;
-      }
+      for (let at = from; at <= last; at++) this.markDrawn(cells[at], step);
       // Reach into what is drawn already, so that the two join.
       emit(Math.max(before + 0.5, from - 2), Math.min(after + 0.5, last + 3), step);
       return;
     }
+  }
+
+  private markDrawn(cell: number, step: number): void {
+    this.advance(cell, step);
+    if (this.options.separate) return;
+    const { around } = this.grid;
+    for (let side = 0; side < 4; side++) {
+      const other = cell + around[side];
+      if (this.state[other] >= this.stamp) this.advance(other, step);
+    }
+  }
+
+  private advance(cell: number, step: number): void {
+    const due = this.due[cell];
+    if (due > step) return;
+    this.due[cell] = step + 1;
+    if (step === this.options.topStep) this.state[cell] = FINISHED;
+    else this.state[cell] += (2 << step) - (1 << due);
   }
 }

@@ -3,14 +3,17 @@ import type { ColorMode } from '../library/preferences';
 // A track holds a route once per rank, coarsest first, in a form that is read without parsing:
 //
 //   header  lowest altitude f32, metres per altitude step f32, end of each rank u32
-//   line    x i32, y i32, number of edges u32
+//   chunk   x i32, y i32, number of edges u8, whether it goes on from the chunk before u8,
+//           how far it reaches left, up, right and down 4 u8
 //   edge    dx i8, dy i8, slope i8, altitude u8, speed u8
 //
 // Positions are in quarter points at the rank's zoom, so an edge is at most 32 points long.
 
 export const RANK_ZOOMS = [4, 6, 8, 10, 12, 14];
 export const HEADER_BYTES = 8 + 4 * RANK_ZOOMS.length;
-export const LINE_BYTES = 12;
+export const CHUNK_BYTES = 14;
+/** A chunk's reach is in multiples of this too, so that it always fits a byte. */
+export const CHUNK_EDGES = 48;
 export const EDGE_BYTES = 5;
 export const SLOPE_STEPS_PER_PCT = 4;
 /** Speed is stored as its root, which keeps a walk's pace as exact as a descent's. */
@@ -63,34 +66,50 @@ export function decodeTrack(
   const rankEnd = view.getUint32(8 + 4 * rank, true);
   const lines: TrackLine[] = [];
 
+  let xs: number[] | null = null;
+  let ys: number[] = [];
+  let values: number[] = [];
+  let length = 0;
+
   let at = rank === 0 ? HEADER_BYTES : view.getUint32(4 + 4 * rank, true);
   while (at < rankEnd) {
     let x = view.getInt32(at, true);
     let y = view.getInt32(at + 4, true);
-    const end = at + LINE_BYTES + view.getUint32(at + 8, true) * EDGE_BYTES;
-    if (end > track.length) throw new RangeError('The track is cut short.');
-    let line: TrackLine | null = null;
-    for (at += LINE_BYTES; at < end; at += EDGE_BYTES) {
+    const end = at + CHUNK_BYTES + track[at + 8] * EDGE_BYTES;
+    if (!(end <= track.length)) throw new RangeError('The track is cut short.');
+    const west = x - track[at + 10] * CHUNK_EDGES;
+    const north = y - track[at + 11] * CHUNK_EDGES;
+    const east = x + track[at + 12] * CHUNK_EDGES;
+    const south = y + track[at + 13] * CHUNK_EDGES;
+    const misses = east < left || west > right || south < top || north > bottom;
+    const crosses = west < left || east > right || north < top || south > bottom;
+    if (misses || !track[at + 9]) xs = null;
+
+    for (at = misses ? end : at + CHUNK_BYTES; at < end; at += EDGE_BYTES) {
       const fromX = x;
       const fromY = y;
       x += signed[at];
       y += signed[at + 1];
       if (
-        (x < left && fromX < left) ||
-        (x > right && fromX > right) ||
-        (y < top && fromY < top) ||
-        (y > bottom && fromY > bottom)
+        crosses &&
+        ((x < left && fromX < left) ||
+          (x > right && fromX > right) ||
+          (y < top && fromY < top) ||
+          (y > bottom && fromY > bottom))
       ) {
-        line = null;
+        xs = null;
         continue;
       }
-      if (line === null) {
-        line = { x: [fromX / units], y: [fromY / units], value: readValue ? [readValue(at)] : [] };
-        lines.push(line);
+      if (xs === null) {
+        xs = [fromX / units];
+        ys = [fromY / units];
+        values = readValue ? [readValue(at)] : [];
+        length = 1;
+        lines.push({ x: xs, y: ys, value: values });
       }
-      line.x.push(x / units);
-      line.y.push(y / units);
-      if (readValue) line.value.push(readValue(at));
+      if (readValue) values[length] = readValue(at);
+      xs[length] = x / units;
+      ys[length++] = y / units;
     }
   }
   return lines;
