@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { shareAsync } from 'expo-sharing';
 import type { SharingPlatform } from './types';
 
@@ -18,10 +19,14 @@ export const startFile: SharingPlatform['startFile'] = (name, mimeType) => {
   const file = new File(folder, name);
   file.create({ intermediates: true, overwrite: true });
   const handle = file.open();
+  // A large backup takes longer than the screen stays on, and a locked phone suspends the app.
+  void activateKeepAwakeAsync(file.uri);
   let open = true;
   const close = () => {
-    if (open) handle.close();
+    if (!open) return;
     open = false;
+    void deactivateKeepAwake(file.uri);
+    handle.close();
   };
   return {
     write: (bytes) => handle.writeBytes(bytes),
