@@ -6,7 +6,7 @@ export default defineConfig({
   // Software rendering is slow, and a test's limit is there to catch a hang, not to time it.
   timeout: 240_000,
   expect: { timeout: 30_000 },
-  workers: process.env.E2E_WORKERS ?? '50%',
+  workers: Number(process.env.E2E_WORKERS) || '50%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   outputDir: 'test-results/e2e',

@@ -2,9 +2,11 @@ import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 import { View } from 'react-native';
+import { DropTarget } from '@/features/importing/DropTarget';
 import { offline } from '@/platform/offline';
 import { openLibrary, useLibrary } from '@/state/library';
 import { showNotice } from '@/state/notice';
+import { useWelcoming } from '@/state/onboarding';
 import { Button } from '@/ui/Button';
 import { FONT_FILES } from '@/ui/fonts';
 import { useColors } from '@/ui/theme';
@@ -38,14 +40,23 @@ export function RootLayout() {
 }
 
 function Screens() {
+  const welcoming = useWelcoming();
   const backgroundColor = useColors().ground;
   return (
     <View style={{ flex: 1, backgroundColor }}>
       <Stack
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}
         unstable_screenErrorBoundary={CrashScreen}
-      />
+      >
+        <Stack.Protected guard={!welcoming}>
+          <Stack.Screen name="(tabs)" />
+        </Stack.Protected>
+        <Stack.Protected guard={welcoming}>
+          <Stack.Screen name="welcome" />
+        </Stack.Protected>
+      </Stack>
       <NoticeBar />
+      <DropTarget />
     </View>
   );
 }

@@ -1,0 +1,74 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ImportButtons } from '@/features/importing/ImportButtons';
+import { ImportStatus } from '@/features/importing/ImportStatus';
+import { pickFolder } from '@/platform/files';
+import { setPreferences } from '@/state/preferences';
+import { Button } from '@/ui/Button';
+import { Text } from '@/ui/Text';
+import { AlwaysDark, DARK, READING_WIDTH, SPACE, useWide } from '@/ui/theme';
+
+export function WelcomeScreen() {
+  const { top, bottom } = useSafeAreaInsets();
+  const wide = useWide();
+  return (
+    <AlwaysDark value>
+      <ScrollView
+        role="main"
+        style={styles.page}
+        contentContainerStyle={[styles.content, wide && styles.wide]}
+      >
+        <View style={[styles.words, { paddingBottom: bottom + SPACE.s, paddingTop: top }]}>
+          <Text role="heading" variant="hero">
+            Every road{'\n'}
+            <Text variant="hero" tone="accent">
+              you ever took
+            </Text>
+          </Text>
+          <Text>All your rides, runs and hikes on one heatmap.</Text>
+          <View style={styles.promise}>
+            <Lock size={18} color={DARK.muted} />
+            <Text variant="caption" tone="muted" style={styles.fill}>
+              Your workouts stay on this device. No account, no upload, no tracking.
+            </Text>
+          </View>
+          <ImportStatus />
+
+          <View style={styles.ways}>
+            <ImportButtons />
+          </View>
+          <Text variant="caption" tone="muted">
+            GPX, TCX and FIT files, or a Strava, Garmin or Apple Health export as it came.
+            {pickFolder && ' You can also drop them here.'}
+          </Text>
+          <View style={styles.others}>
+            <Button kind="quiet" label="Skip" onPress={() => setPreferences({ onboarded: true })} />
+          </View>
+        </View>
+      </ScrollView>
+    </AlwaysDark>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  page: { backgroundColor: DARK.ground },
+  content: { flexGrow: 1, justifyContent: 'flex-end' },
+  wide: { flexDirection: 'row-reverse', alignItems: 'center' },
+  words: {
+    width: '100%',
+    maxWidth: READING_WIDTH,
+    alignSelf: 'center',
+    gap: SPACE.m,
+    paddingHorizontal: SPACE.l,
+  },
+  promise: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  ways: { gap: SPACE.s },
+  others: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginHorizontal: -SPACE.s,
+  },
+});
