@@ -10,7 +10,7 @@
     <meta name="theme-color" content="#0e0c11" />
     <title>%WEB_TITLE%</title>
     <link rel="manifest" href="%BASE_PATH%/manifest.webmanifest" />
-    <link rel="icon" href="%BASE_PATH%/icon-192.png" />
+    <link rel="icon" href="%BASE_PATH%/favicon.svg" />
     <link rel="apple-touch-icon" href="%BASE_PATH%/apple-touch-icon.png" />
     <style>
       html,

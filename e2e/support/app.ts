@@ -13,7 +13,7 @@ export async function importEnded(page) {
     .getByText(/workouts? added/)
     .filter({ visible: true })
     .first();
-  await expect(headline).toBeVisible({ timeout: 200_000 });
+  await expect(headline).toBeVisible({ timeout: 120_000 });
   return headline.textContent();
 }
 

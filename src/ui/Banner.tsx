@@ -1,5 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -8,15 +9,21 @@ import { SPACE, TAP_TARGET, useColors } from './theme';
 interface Props {
   message: string;
   problem?: boolean;
+  /** For a message that keeps changing, which a screen reader should not read out each time. */
+  silent?: boolean;
   action?: { label: string; run(): void };
   onDismiss?(): void;
 }
 
-export function Banner({ message, problem, action, onDismiss }: Props) {
+export function Banner({ message, problem, silent, action, onDismiss }: Props) {
   const colors = useColors();
+  // iOS has no live regions, so the role alone says nothing there.
+  useEffect(() => {
+    if (!silent) AccessibilityInfo.announceForAccessibility(message);
+  }, [message, silent]);
   return (
     <View
-      role={problem ? 'alert' : 'status'}
+      role={silent ? undefined : problem ? 'alert' : 'status'}
       style={[styles.banner, { backgroundColor: colors.surface }]}
     >
       <Text variant="label" tone={problem ? 'danger' : 'text'} style={styles.message}>

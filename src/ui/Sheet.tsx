@@ -23,6 +23,7 @@ export function Sheet({ title, onClose, children, scroll = true }: Props) {
     <Modal transparent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { justifyContent }]}>
         <View
+          onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             { backgroundColor: colors.ground, borderColor: colors.accent, paddingBottom: bottom },

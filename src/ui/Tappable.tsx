@@ -8,6 +8,7 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
+import { haptic } from '@/platform/haptics';
 import { TAP_TARGET } from './theme';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
@@ -17,11 +18,16 @@ export interface TappableProps extends Omit<PressableProps, 'style'> {
 
 /** The base of every control: large enough for a thumb, and dimmed while pressed. */
 export function Tappable({ style, ...props }: TappableProps) {
+  const press = (event: GestureResponderEvent) => {
+    if (props['aria-checked'] !== undefined) haptic('selection');
+    props.onPress?.(event);
+  };
   return (
     <Pressable
       role="button"
       {...pressOnSpace(props)}
       {...props}
+      onPress={press}
       style={({ pressed }) => [
         styles.target,
         style,

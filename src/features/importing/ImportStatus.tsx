@@ -27,6 +27,7 @@ function Progress({ workouts, routes, fraction }: ImportProgress) {
   return (
     <View style={{ backgroundColor: useColors().surface }}>
       <Banner
+        silent
         message={`Importing: ${counted(workouts, 'workout', count)}, ${counted(routes, 'route', count)}`}
         action={{ label: 'Cancel', run: cancelImport }}
       />

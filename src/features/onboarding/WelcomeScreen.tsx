@@ -1,10 +1,14 @@
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Lock from 'lucide-react-native/icons/lock';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HealthExplainer } from '@/features/health/HealthExplainer';
 import { ImportButtons } from '@/features/importing/ImportButtons';
 import { ImportStatus } from '@/features/importing/ImportStatus';
 import { pickFolder } from '@/platform/files';
+import { canUseHealth, connectHealth } from '@/state/health';
 import { setPreferences } from '@/state/preferences';
+import { importSample } from '@/state/sample';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 import { AlwaysDark, DARK, READING_WIDTH, SPACE, useWide } from '@/ui/theme';
@@ -34,15 +38,23 @@ export function WelcomeScreen() {
             </Text>
           </View>
           <ImportStatus />
-
+          <HealthExplainer />
           <View style={styles.ways}>
-            <ImportButtons />
+            {canUseHealth && (
+              <Button
+                icon={HeartPulse}
+                label="Connect Health"
+                onPress={() => void connectHealth()}
+              />
+            )}
+            <ImportButtons kind={canUseHealth ? 'secondary' : 'primary'} />
           </View>
           <Text variant="caption" tone="muted">
             GPX, TCX and FIT files, or a Strava, Garmin or Apple Health export as it came.
             {pickFolder && ' You can also drop them here.'}
           </Text>
           <View style={styles.others}>
+            <Button kind="quiet" label="Try a sample history" onPress={() => void importSample()} />
             <Button kind="quiet" label="Skip" onPress={() => setPreferences({ onboarded: true })} />
           </View>
         </View>

@@ -1,5 +1,6 @@
 import { useFonts } from 'expo-font';
-import { Stack } from 'expo-router';
+import { Stack, usePathname } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { DropTarget } from '@/features/importing/DropTarget';
@@ -7,6 +8,7 @@ import { offline } from '@/platform/offline';
 import { openLibrary, useLibrary } from '@/state/library';
 import { showNotice } from '@/state/notice';
 import { useWelcoming } from '@/state/onboarding';
+import { followPhone } from '@/state/phone';
 import { Button } from '@/ui/Button';
 import { FONT_FILES } from '@/ui/fonts';
 import { useColors } from '@/ui/theme';
@@ -19,6 +21,7 @@ export function RootLayout() {
   const status = useLibrary((library) => library.status);
   const error = useLibrary((library) => library.error);
 
+  useEffect(followPhone, []);
   useEffect(() => {
     void openLibrary();
     offline.keepAvailable((run) =>
@@ -45,7 +48,12 @@ function Screens() {
   return (
     <View style={{ flex: 1, backgroundColor }}>
       <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}
+        screenOptions={{
+          // Or the back swipe of iOS 26 would take drags from maps and charts.
+          fullScreenGestureEnabled: false,
+          headerShown: false,
+          contentStyle: { backgroundColor },
+        }}
         unstable_screenErrorBoundary={CrashScreen}
       >
         <Stack.Protected guard={!welcoming}>
@@ -55,8 +63,15 @@ function Screens() {
           <Stack.Screen name="welcome" />
         </Stack.Protected>
       </Stack>
+      <StatusBarForScreen />
       <NoticeBar />
       <DropTarget />
     </View>
   );
+}
+
+const ALWAYS_DARK_SCREENS = ['/', '/welcome'];
+
+function StatusBarForScreen() {
+  return <StatusBar style={ALWAYS_DARK_SCREENS.includes(usePathname()) ? 'light' : 'auto'} />;
 }

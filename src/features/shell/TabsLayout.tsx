@@ -41,7 +41,7 @@ export function TabsLayout() {
         </View>
         <View style={styles.fill} aria-hidden={covered} {...{ inert: covered }}>
           <AlwaysDark value>
-            <MapScreen />
+            <MapScreen covered={covered} />
           </AlwaysDark>
         </View>
       </View>
