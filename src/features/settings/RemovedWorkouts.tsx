@@ -1,5 +1,6 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { quantityText } from '@/core/library/format';
 import { workoutTitle } from '@/core/library/workout-title';
 import { editWorkout, save, useLibrary } from '@/state/library';
@@ -28,23 +29,25 @@ export function RemovedWorkouts() {
       {shown === 'list' && (
         <Sheet title="Removed workouts" onClose={close}>
           <Text tone="muted">
-            These count for nothing and imports pass over them. Their routes are still on this
-            device, and in backups, until you erase them.
+            These are left out of the map, the totals and later imports. Their routes are still on
+            this device, and in backups, until you erase them.
           </Text>
-          {[...removed].reverse().map((workout) => (
-            <Row
-              key={workout.id}
-              label={workoutTitle(workout)}
-              detail={`${format.date(workout.start)} · ${quantityText(format.distance(workout.distanceM))}`}
-            >
-              <Button
-                kind="quiet"
-                label="Bring back"
-                aria-label={`Bring back ${workoutTitle(workout)}`}
-                onPress={() => editWorkout(workout, { removed: false })}
-              />
-            </Row>
-          ))}
+          <View>
+            {[...removed].reverse().map((workout) => (
+              <Row
+                key={workout.id}
+                label={workoutTitle(workout)}
+                detail={`${format.date(workout.start)} · ${quantityText(format.distance(workout.distanceM))}`}
+              >
+                <Button
+                  kind="quiet"
+                  label="Bring back"
+                  aria-label={`Bring back ${workoutTitle(workout)}`}
+                  onPress={() => editWorkout(workout, { removed: false })}
+                />
+              </Row>
+            ))}
+          </View>
           <Button kind="secondary" label="Erase them" onPress={() => setShown('question')} />
         </Sheet>
       )}
