@@ -61,9 +61,10 @@ export interface ChartMonth {
  * The period's months within the history, after enough earlier ones to make a year, since a week's
  * single bar would show no trend. `history` is in start order and has a workout in the period.
  */
-export function monthsToChart(history: Workout[], period: TimeRange): ChartMonth[] {
+export function monthsToChart(history: Workout[], period: TimeRange, now: number): ChartMonth[] {
   const first = Math.max(period.from, history[0].start);
-  const last = Math.min(period.to - 1, history[history.length - 1].start);
+  // A device with a wrong clock must not stretch the chart decades into the future.
+  const last = Math.min(period.to - 1, history[history.length - 1].start, Math.max(first, now));
   const inPeriod = differenceInCalendarMonths(last, first) + 1;
   const length = Math.max(inPeriod, FEWEST_MONTHS_SHOWN);
   return Array.from({ length }, (_, i) => ({

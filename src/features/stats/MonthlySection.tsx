@@ -24,7 +24,7 @@ interface Props {
 
 export function MonthlySection({ workouts, allTime, range }: Props) {
   const format = useFormat();
-  const months = useMemo(() => monthsToChart(allTime, range), [allTime, range]);
+  const months = useMemo(() => monthsToChart(allTime, range, Date.now()), [allTime, range]);
   const sports = useMemo(() => pacedSports(workouts), [workouts]);
   const [picked, setPicked] = useState<Sport>();
   const sport = sports.find((each) => each === picked) ?? sports.at(0);

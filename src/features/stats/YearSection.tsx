@@ -1,3 +1,4 @@
+import { endOfYear } from 'date-fns/endOfYear';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
@@ -28,6 +29,7 @@ export function YearSection({ years, range }: { years: ActiveYear[]; range: Time
     return { disabled: !target, onPress: () => setPicked(target?.from) };
   };
 
+  const partOfYear = range.from > year.from || range.to <= +endOfYear(year.from);
   const until = Math.min(Date.now(), range.to - 1);
   const lines = years.map((each) => ({
     name: format.year(each.from),
@@ -41,6 +43,11 @@ export function YearSection({ years, range }: { years: ActiveYear[]; range: Time
   return (
     <Section title="Year at a glance">
       <View style={styles.body}>
+        {partOfYear && (
+          <Text variant="caption" tone="muted">
+            Only the chosen period is counted.
+          </Text>
+        )}
         <View style={styles.heading}>
           <View style={styles.figures}>
             <Figure label="Distance" tone="accent" quantity={format.distance(year.distanceM)} />

@@ -8,7 +8,7 @@ const MOST_LABELS = 6;
 const MOST_MONTHS_NAMED = 24;
 /** As a share of the longest year's line. */
 const NAME_HEIGHT = 0.09;
-const GRID = { top: 10, right: 4, bottom: 22, left: 44 };
+const GRID = { top: 10, right: 8, bottom: 22, left: 44 };
 
 interface Look {
   colors: Colors;
@@ -78,7 +78,9 @@ export function monthlyOption(
   const { colors } = look;
   const data = values.map((value, i) => ({
     value: value ?? '-',
-    itemStyle: { color: months[i].inPeriod ? colors.accent : colors.muted },
+    itemStyle: months[i].inPeriod
+      ? { color: colors.accent }
+      : { color: colors.muted, opacity: 0.6 },
   }));
   return {
     ...frame(colors, writeTick, { inverse, scale: shape === 'line' }),
