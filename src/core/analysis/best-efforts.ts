@@ -3,42 +3,37 @@ import { interpolate } from '../route/series';
 import { LIMITS } from '../workout/limits';
 import type { Sport } from '../workout/sport';
 import type { BestEffort } from '../workout/summary';
+import { odometerOf } from './odometer';
 
-/** In ascending order. */
-export const EFFORTS: Record<Sport, { distanceM: number; name: string }[]> = {
-  running: [
-    { distanceM: 1000, name: '1 km' },
-    { distanceM: 1609.344, name: '1 mile' },
-    { distanceM: 5000, name: '5 km' },
-    { distanceM: 10_000, name: '10 km' },
-    { distanceM: 21_097.5, name: 'Half marathon' },
-    { distanceM: 42_195, name: 'Marathon' },
-  ],
-  cycling: [10, 20, 40, 100].map((km) => ({ distanceM: km * 1000, name: `${km} km` })),
-  walking: [],
-  hiking: [],
+const EFFORTS_M: Partial<Record<Sport, number[]>> = {
+  running: [1000, 1609.344, 5000, 10_000, 21_097.5, 42_195],
+  cycling: [10_000, 20_000, 40_000, 100_000],
 };
 
-/** `scale` turns the route's metres into the workout's. */
-export function bestEfforts(route: MeasuredRoute, sport: Sport, scale: number): BestEffort[] {
-  const totalM = route.distanceM[route.length - 1] * scale;
-  return EFFORTS[sport]
-    .filter(({ distanceM }) => distanceM <= totalM)
-    .map(({ distanceM }) => ({
-      distanceM,
-      seconds: shortestTime(route.distanceM, route.time, distanceM / scale) / 1000,
-    }))
-    .filter(
-      ({ distanceM, seconds }) =>
-        seconds < Infinity && distanceM / seconds <= LIMITS[sport].averageMps,
-    );
+/** By the clock, as in a race: a stop within an effort counts. `workoutM` is the workout's total. */
+export function bestEfforts(route: MeasuredRoute, sport: Sport, workoutM: number): BestEffort[] {
+  const distances = EFFORTS_M[sport];
+  if (!distances) return [];
+  const { averageMps, topMps } = LIMITS[sport];
+  const along = odometerOf(route, workoutM);
+  let uncountedM = 0;
+  for (let i = 1; i < route.length; i++) {
+    // Ground covered at an impossible speed counts for nothing.
+    if (route.speedMps[i] > topMps) uncountedM = along[i] - along[i - 1];
+    along[i] = Math.max(along[i - 1], along[i] - uncountedM);
+  }
+  return distances
+    .filter((distanceM) => distanceM <= along[route.length - 1])
+    .map((distanceM) => ({ distanceM, seconds: shortestTime(along, route.time, distanceM) / 1000 }))
+    .filter(({ distanceM, seconds }) => distanceM / seconds <= averageMps);
 }
 
 /** Speed is constant between fixes, so the best stretch starts or ends on one. */
 export function shortestTime(along: Float64Array, time: Float64Array, metres: number): number {
+  const { length } = along;
   let best = Infinity;
   let first = 0;
-  for (let last = 1; last < along.length; last++) {
+  for (let last = 1; last < length; last++) {
     const startM = along[last] - metres;
     if (startM < 0) continue;
     for (; along[first] <= startM; first++) {

@@ -1,13 +1,14 @@
+import { SATELLITE_NOISE_M } from '../route/altitude-faults';
 import { positionAt, type MeasuredRoute } from '../route/measured-route';
-import type { Span } from '../route/series';
+import { indexAt, type Span } from '../route/series';
 import { LIMITS } from '../workout/limits';
 import type { Sport } from '../workout/sport';
 import type { Descent } from '../workout/summary';
 
 const HELD_MS = 10_000;
 const DESCENT_GRADE = -0.03;
-/** Noisy altitude must slope further before it is surely a descent. */
-const SLOPE_DOUBT_PCT_PER_NOISE_M = 1;
+/** Satellite altitude must fall over this distance either side before it is surely a descent. */
+const NOISY_REACH_M = 200;
 /** Acceleration is judged between stretches this long, over which a receiver's scatter evens out. */
 const STRETCH_MS = 3000;
 /** Any change of speed may take this long less than it seems to. */
@@ -21,8 +22,6 @@ const ABOVE_DEVICE_SPEED = 1.05;
 export function fastestDescent(route: MeasuredRoute, sport: Sport): Descent | null {
   const { time, distanceM, altitudeM } = route;
   const { topMps, accelerationMps2 } = LIMITS[sport];
-  const steepEnoughPct =
-    100 * DESCENT_GRADE - SLOPE_DOUBT_PCT_PER_NOISE_M * Math.max(0, route.altitudeNoiseM - 1);
   const tooFast = tooFastTest(route, topMps);
   let best = { mps: 0, middle: 0 };
   for (const span of route.altitudeSpans) {
@@ -35,7 +34,7 @@ export function fastestDescent(route: MeasuredRoute, sport: Sport): Descent | nu
       if (1000 * run <= best.mps * ms || ms < HELD_MS) continue;
       if (altitudeM[last] - altitudeM[first] > DESCENT_GRADE * run) continue;
       const middle = (first + last) >> 1;
-      if (route.slopePct[middle] > steepEnoughPct || tooFast(time[middle])) continue;
+      if (!descendsAt(route, span, middle) || tooFast(time[middle])) continue;
       const mps = Math.min((1000 * run) / ms, ABOVE_DEVICE_SPEED * deviceSpeed(route, first, last));
       if (mps > best.mps && mps <= topMps && isSteady(route, span, first, last, accelerationMps2)) {
         best = { mps, middle };
@@ -43,6 +42,15 @@ export function fastestDescent(route: MeasuredRoute, sport: Sport): Descent | nu
     }
   }
   return best.mps > 0 ? { mps: best.mps, ...positionAt(route, best.middle) } : null;
+}
+
+function descendsAt(route: MeasuredRoute, [from, to]: Span, i: number): boolean {
+  const { distanceM, altitudeM } = route;
+  if (route.slopePct[i] > 100 * DESCENT_GRADE) return false;
+  if (route.altitudeNoiseM < SATELLITE_NOISE_M) return true;
+  const first = Math.max(from, indexAt(distanceM, distanceM[i] - NOISY_REACH_M));
+  const last = Math.min(to - 1, indexAt(distanceM, distanceM[i] + NOISY_REACH_M));
+  return altitudeM[last] - altitudeM[first] <= DESCENT_GRADE * (distanceM[last] - distanceM[first]);
 }
 
 /**

@@ -1,3 +1,4 @@
+import { SATELLITE_NOISE_M } from '../route/altitude-faults';
 import type { MeasuredRoute } from '../route/measured-route';
 import { indexAt, sampledMedian } from '../route/series';
 
@@ -5,8 +6,6 @@ import { indexAt, sampledMedian } from '../route/series';
 const UNSLOWED_SHARE = 0.8;
 const SLOWING_GRADE = 0.06;
 const SPEEDS = 9;
-/** Altitude this noisy comes from satellites. */
-const SATELLITE_NOISE_M = 1;
 /** A hill is beyond doubt when it rises this many times higher than the profile's usual bend. */
 const STANDS_OUT = 12;
 const BEND_REACH_M = 100;

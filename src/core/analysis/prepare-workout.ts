@@ -11,7 +11,7 @@ import type { Sport } from '../workout/sport';
 import type { PreparedWorkout } from '../workout/summary';
 import { guessSport, sportOfSpeeds } from './guess-sport';
 import { summariseRoute } from './summarise-route';
-import { totalsOf } from './totals';
+import { timesOf, totalsOf, type Totals } from './totals';
 import { ANALYSIS_VERSION } from './version';
 
 /** The message is a reason fit for the import report. */
@@ -49,10 +49,11 @@ export function* prepareInSteps(
   const sport = options.type ?? recorded.sport ?? guessFrom(recorded, fixes);
   const type = sport ?? 'cycling';
   const route = measureFixes(fixes, type);
-  const totals = totalsOf(recorded, route);
+  const times = timesOf(recorded, points, route);
+  const totals = totalsOf({ ...recorded, ...times }, route);
 
   const knownId = options.id ?? recorded.healthId;
-  const refusal = knownId === undefined && refusalOf(recorded, sport, route !== null);
+  const refusal = knownId === undefined && refusalOf(recorded, sport, totals);
   if (refusal) throw new NotAWorkout(refusal);
   yield;
   const routeSummary = route && summariseRoute(route, type, totals.distanceM);
@@ -66,8 +67,7 @@ export function* prepareInSteps(
       recorded,
       type,
       typeGuessed: !options.type && !recorded.sport,
-      start: recorded.start,
-      end: Math.max(recorded.start, recorded.end),
+      ...times,
       ...totals,
       route: routeSummary,
     },
@@ -89,18 +89,16 @@ function guessFrom(recorded: RecordingFacts, fixes: Fixes): Sport | null {
   return sportOfSpeeds(distanceM / durationS);
 }
 
-function refusalOf(
-  recorded: RecordingFacts,
-  sport: Sport | null,
-  hasRoute: boolean,
-): string | null {
-  const { distanceM, durationS } = recorded.device;
+/** A recording that names no sport must cover this much ground for one to be guessed. */
+const SHORTEST_GUESSED_M = 10;
+
+function refusalOf(recorded: RecordingFacts, sport: Sport | null, totals: Totals): string | null {
   if (!Number.isFinite(recorded.start + recorded.end))
     return 'It does not say when it was recorded.';
   if (!sport) return 'It names no sport, and moves at the speed of a car or a train.';
-  if (hasRoute || distanceM) return null;
-  if (!recorded.sport) return 'It names no sport, and has no route or distance to tell one from.';
-  if (!durationS && !(recorded.end > recorded.start))
+  if (!recorded.sport && totals.distanceM < SHORTEST_GUESSED_M)
+    return 'It names no sport, and covers no distance.';
+  if (totals.distanceM === 0 && totals.durationS === 0)
     return 'It has no route, distance or duration.';
   return null;
 }

@@ -1,5 +1,6 @@
 import type { MeasuredRoute } from '../route/measured-route';
 import { indexAt, interpolate } from '../route/series';
+import { odometerOf } from './odometer';
 
 /** A last split shorter than this share of the others is left out, its pace being mostly noise. */
 const SHORTEST_SHARE = 0.05;
@@ -12,12 +13,12 @@ export interface Split {
   riseM: number | null;
 }
 
-/** The route in pieces of `everyM`. `scale` turns the route's metres into the workout's. */
-export function splitsOf(route: MeasuredRoute, everyM: number, scale: number): Split[] {
-  const along = route.distanceM;
-  const totalM = along[route.length - 1] * scale;
+/** The route in pieces of `everyM`. `workoutM` is the workout's total. */
+export function splitsOf(route: MeasuredRoute, everyM: number, workoutM: number): Split[] {
+  const along = odometerOf(route, workoutM);
+  const totalM = along[route.length - 1];
   const at = (values: ArrayLike<number>, metres: number) =>
-    interpolate(along, values, indexAt(along, metres / scale), metres / scale);
+    interpolate(along, values, indexAt(along, metres), metres);
 
   const splits: Split[] = [];
   for (let from = 0; totalM - from >= SHORTEST_SHARE * everyM; from += everyM) {

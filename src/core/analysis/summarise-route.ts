@@ -8,7 +8,6 @@ import { explorerTiles } from './explorer-tiles';
 import { fastestDescent } from './fastest-descent';
 import { steepestClimb } from './steepest-climb';
 import { thumbnail } from './thumbnail';
-import { distanceScale } from './totals';
 
 /** Every fifth percentile. */
 const QUANTILE_STEPS = 20;
@@ -32,7 +31,7 @@ export function summariseRoute(
     speedQuantilesMps: speedQuantiles(route),
     steepestClimb: steepestClimb(route, sport),
     fastestDescent: fastestDescent(route, sport),
-    bestEfforts: bestEfforts(route, sport, distanceScale(route, distanceM)),
+    bestEfforts: bestEfforts(route, sport, distanceM),
     tiles: explorerTiles(route),
     thumbnail: thumbnail(route),
   };

@@ -1,6 +1,8 @@
 import { MAX_SPEED_MPS } from '../route/glitches';
 import type { MeasuredRoute } from '../route/measured-route';
+import type { Points } from '../route/points';
 import type { RecordingFacts } from '../workout/recording';
+import type { Summary } from '../workout/summary';
 import { ascentAndDescent } from './ascent';
 
 const MAX_KCAL_PER_S = 1;
@@ -9,15 +11,20 @@ const MAX_ASCENT_MPS = 1;
 const SHORTEST_JUDGED_S = 600;
 const MAX_DURATION_S = 60 * 24 * 3600;
 
+export type Totals = Pick<Summary, 'durationS' | 'distanceM' | 'energyKcal' | 'elevGainM'>;
+
 /** The device's totals where they are sane, and otherwise the route's. */
-export function totalsOf({ device, start, end }: RecordingFacts, route: MeasuredRoute | null) {
-  const elapsedS = (end - start) / 1000;
-  const durationS =
-    sane(device.durationS, MAX_DURATION_S) ||
-    route?.movingS[route.length - 1] ||
-    sane(elapsedS, MAX_DURATION_S) ||
-    0;
-  const judgedS = Math.max(SHORTEST_JUDGED_S, durationS, sane(elapsedS, MAX_DURATION_S) ?? 0);
+export function totalsOf(
+  { device, start, end }: RecordingFacts,
+  route: MeasuredRoute | null,
+): Totals {
+  const elapsedS = sane((end - start) / 1000, MAX_DURATION_S) ?? 0;
+  const movingS = route?.movingS[route.length - 1];
+  // The clock is checked only against a route: without one, it may itself come from the duration.
+  const coveredS = route ? (route.time[route.length - 1] - route.time[0]) / 1000 : Infinity;
+  const longestS = Math.min(MAX_DURATION_S, 2 * Math.max(elapsedS, coveredS) + SHORTEST_JUDGED_S);
+  const durationS = sane(device.durationS, longestS) || movingS || elapsedS;
+  const judgedS = Math.max(SHORTEST_JUDGED_S, durationS, elapsedS);
   const deviceGainM = sane(device.elevGainM, MAX_ASCENT_MPS * judgedS);
   return {
     durationS,
@@ -29,15 +36,22 @@ export function totalsOf({ device, start, end }: RecordingFacts, route: Measured
   };
 }
 
-function sane(total: number | null, most: number): number | null {
-  return total !== null && total >= 0 && total <= most ? total : null;
+const DAY_MS = 24 * 3600_000;
+
+/** As recorded, unless they come from a first or last point whose clock was days out. */
+export function timesOf(
+  { start, end }: RecordingFacts,
+  points: Points,
+  route: MeasuredRoute | null,
+) {
+  const mended = (time: number, kept = time) =>
+    Math.abs(time - kept) > DAY_MS && points.time.some((each) => Math.abs(each - time) < 1)
+      ? kept
+      : time;
+  const from = mended(start, route?.time[0]);
+  return { start: from, end: Math.max(from, mended(end, route?.time[route.length - 1])) };
 }
 
-/** A device's distance further from the route's than this covers other ground. */
-const SCALE = { min: 0.8, max: 1.05 };
-
-/** What turns the route's metres into the workout's, so that splits and efforts agree with its total. */
-export function distanceScale(route: MeasuredRoute, workoutM: number): number {
-  const scale = workoutM / route.distanceM[route.length - 1];
-  return scale >= SCALE.min && scale <= SCALE.max ? scale : 1;
+function sane(total: number | null, most: number): number | null {
+  return total !== null && total >= 0 && total <= most ? total : null;
 }

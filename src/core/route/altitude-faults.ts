@@ -6,6 +6,8 @@ const HIGHEST_M = 9000;
 /** A recording that goes between exactly 0 and this height in one step wrote 0 for unknown. */
 const SHORE_M = 5;
 
+/** Altitude this noisy comes from satellites, not from a barometer. */
+export const SATELLITE_NOISE_M = 1;
 /** A satellite altitude takes about this long to forget its last error. */
 const WANDER_MS = 10_000;
 /** The median bend over that time of an altitude that wanders by 1 m. */

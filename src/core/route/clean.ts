@@ -8,6 +8,8 @@ const GAP_M = 200;
 const GAP_AFTER_PAUSE_M = 100;
 /** In a sparse recording a gap is this many ordinary steps. */
 const GAP_STEPS = 6;
+/** Devices that save space leave up to this long between fixes on a fast, straight road. */
+const LONGEST_STEP_MS = 12_000;
 /** The way past a glitch this brief is known well enough to draw. */
 const LONGEST_MENDED_MS = 60_000;
 const GAP_MS = 24 * 3600_000;
@@ -29,6 +31,7 @@ function markGaps({ time, stepM, link, length }: Fixes): void {
     const ms = time[i] - time[i - 1];
     const far =
       metres > sparseGapM &&
+      ms > LONGEST_STEP_MS &&
       metres > (link[i] === LINK.resumed ? GAP_AFTER_PAUSE_M : GAP_M) &&
       !(link[i] === LINK.mended && ms <= LONGEST_MENDED_MS);
     if (far || ms > GAP_MS || 1000 * metres > MAX_SPEED_MPS * ms) link[i] = LINK.broken;

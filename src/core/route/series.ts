@@ -16,7 +16,9 @@ export function sampledQuantile(
   const values = new Float64Array(count);
   let known = 0;
   for (let k = 0; k < count; k++) {
-    const value = valueAt(from + Math.floor((k * (to - from)) / count));
+    // In from both ends alike, so that a route and its reverse are judged the same.
+    const inwards = Math.floor(((k >> 1) * (to - from)) / count);
+    const value = valueAt(k % 2 === 0 ? from + inwards : to - 1 - inwards);
     if (!Number.isNaN(value)) values[known++] = value;
   }
   return known > 0 ? values.subarray(0, known).sort()[Math.floor(share * known)] : 0;

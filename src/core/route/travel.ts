@@ -2,7 +2,7 @@ import { LINK, metresBetween, type Fixes } from './fixes';
 import { sampledMedian, type Span } from './series';
 
 /** Distance is summed over chords this long, since a receiver's scatter adds to every short step. */
-const CHORD_M = 6;
+const CHORD_M = 5;
 /** Slower than this is standing still. */
 const MOVING_MPS = 0.2;
 const SPEED_REACH_MS = 5000;

@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { profileOf, type Profile } from '@/core/analysis/profile';
-import { distanceScale } from '@/core/analysis/totals';
+import { distanceScale } from '@/core/analysis/odometer';
 import { routeColorer } from '@/core/heat/colors';
 import { quantityText } from '@/core/library/format';
 import type { MeasuredRoute } from '@/core/route/measured-route';
@@ -63,7 +63,8 @@ function ProfileChart({
   const { advancedProfile } = useAccess();
   const scale = useColorScale(workout, 'slope');
   const { type } = workout;
-  const lengthM = route.distanceM[route.length - 1] * distanceScale(route, workout.distanceM);
+  const routeM = route.distanceM[route.length - 1];
+  const lengthM = routeM * distanceScale(routeM, workout.distanceM);
   const option = useMemo(() => {
     const slopeColor = advancedProfile ? routeColorer(scale, type) : null;
     return profileOption(profile, lengthM, { format, colors, slopeColor });

@@ -1,7 +1,6 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { splitsOf, type Split } from '@/core/analysis/splits';
-import { distanceScale } from '@/core/analysis/totals';
 import { quantityText } from '@/core/library/format';
 import type { MeasuredRoute } from '@/core/route/measured-route';
 import type { Workout } from '@/core/workout/workout';
@@ -23,7 +22,7 @@ export function SplitsSection({ workout, route }: { workout: Workout; route: Mea
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const { metresPerUnit, units } = format;
   const splits = useMemo(
-    () => splitsOf(route, metresPerUnit, distanceScale(route, workout.distanceM)),
+    () => splitsOf(route, metresPerUnit, workout.distanceM),
     [route, metresPerUnit, workout.distanceM],
   );
   if (splits.length < 2) return null;
