@@ -3,17 +3,12 @@ import { hasOwnWorkouts, mergePreferences, restoreBackup } from '@/core/backup/r
 import { writeBackup } from '@/core/backup/write-backup';
 import { datedFileName } from '@/core/export/file-name';
 import type { ImportContext, ImportReport } from '@/core/importing/report';
+import { unreadableMessage } from '@/core/library/messages';
 import { createPause } from '@/core/time-slices';
 import { yieldToUi } from '@/platform/background';
 import { startFile } from '@/platform/sharing';
 import { openStore } from '@/platform/storage';
-import {
-  commit,
-  currentEdits,
-  currentSummaries,
-  markUnreadable,
-  unreadableMessage,
-} from './library';
+import { commit, currentEdits, currentSummaries, markUnreadable } from './library';
 import { showNotice } from './notice';
 import { setPreferences, usePreferences } from './preferences';
 

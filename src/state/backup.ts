@@ -1,7 +1,5 @@
 import { create } from 'zustand';
 import { errorMessage } from '@/core/error-message';
-import { pickFiles } from '@/platform/files';
-import { importFiles } from './importing';
 import { showNotice } from './notice';
 
 /** `fraction` is null unless a backup is being made. */
@@ -28,9 +26,4 @@ export async function backUp({ withGpx }: { withGpx: boolean }): Promise<void> {
 
 export function cancelBackup(): void {
   running?.abort();
-}
-
-/** The import knows a backup by its content. */
-export async function chooseBackup(): Promise<void> {
-  await importFiles(await pickFiles({ multiple: false, accept: '.zip' }));
 }

@@ -1,10 +1,8 @@
 import { errorMessage } from '@/core/error-message';
-import { readPreferences } from '@/core/library/preferences';
 import { removeAllStreetMaps } from './basemap';
 import { cancelImport, dismissReport, runImport } from './importing';
 import { clearLibrary } from './library';
 import { showNotice } from './notice';
-import { setPreferences } from './preferences';
 
 /** Leaves the app as it was installed. A subscription stays, since it belongs to the App Store. */
 export async function deleteAllData(): Promise<void> {
@@ -14,7 +12,6 @@ export async function deleteAllData(): Promise<void> {
     try {
       await clearLibrary();
       await removeAllStreetMaps();
-      setPreferences(readPreferences(undefined));
       showNotice({ message: 'All data has been deleted.' });
     } catch (error) {
       showNotice({ message: `Not everything was deleted. ${errorMessage(error)}`, problem: true });

@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { ANALYSIS_VERSION, prepareWorkout } from '@/core/analysis/prepare-workout';
 import { createMemoryStore } from '@/core/library/memory-store';
-import { STORAGE_FULL } from '@/core/library/tables';
+import { STORAGE_FULL } from '@/core/library/messages';
 import { recordingOf, routeOf, START } from '../../test/routes';
 
 const DAY = 86_400_000;

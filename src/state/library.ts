@@ -2,6 +2,8 @@ import { create } from 'zustand';
 import { ANALYSIS_VERSION } from '@/core/analysis/version';
 import { errorMessage } from '@/core/error-message';
 import { Contents } from '@/core/library/contents';
+import { unreadableMessage } from '@/core/library/messages';
+import { readPreferences } from '@/core/library/preferences';
 import { resolveLibrary } from '@/core/library/resolve-workouts';
 import type { Applied, Change } from '@/core/library/store';
 import type { MeasuredRoute } from '@/core/route/measured-route';
@@ -132,12 +134,6 @@ export function isOutdated({ id, type, analysisVersion }: Workout): boolean {
   return analysisVersion !== ANALYSIS_VERSION || contents.summaries.get(id)?.type !== type;
 }
 
-export function unreadableMessage(count: number): string {
-  const [subject, object] =
-    count === 1 ? ['One workout is', 'it'] : [`${count} workouts are`, 'them'];
-  return `${subject} damaged in storage. The rest are safe. Import ${object} again, or restore a backup.`;
-}
-
 function unlessEqual<Item>(next: Item[], last: Item[]): Item[] {
   return next.length === last.length && next.every((item, i) => item === last[i]) ? last : next;
 }
@@ -203,7 +199,7 @@ export function removeSample(): Promise<boolean> {
   return save({ remove: [...contents.sampleIds] });
 }
 
-/** Empties the store. Needs no readable library, so that a damaged one can be deleted too. */
+/** Empties the store and resets the preferences, in every tab. */
 export function clearLibrary(): Promise<void> {
   return inTurn(async () => {
     await (await openStore()).clear();
@@ -214,4 +210,5 @@ export function clearLibrary(): Promise<void> {
 function forgetEverything(): void {
   contents = new Contents();
   publishLibrary();
+  setPreferences(readPreferences(undefined));
 }

@@ -75,7 +75,8 @@ export function Slider(props: Props) {
   return (
     <View
       accessible
-      role="slider"
+      // With `role="slider"`, VoiceOver would not offer to adjust it.
+      accessibilityRole="adjustable"
       tabIndex={0}
       aria-label={label}
       aria-valuetext={valueText}

@@ -8,7 +8,7 @@ import { createStore } from '../library/create-store';
 import { createMemoryStore } from '../library/memory-store';
 import { readPreferences } from '../library/preferences';
 import { resolveWorkouts } from '../library/resolve-workouts';
-import { STORAGE_FULL } from '../library/tables';
+import { STORAGE_FULL } from '../library/messages';
 import { BACKUP_VERSION, WORKOUTS_FILE } from './format';
 import { MANIFEST_FILE } from './manifest-file';
 import { mergePreferences } from './restore-backup';

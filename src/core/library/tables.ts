@@ -22,11 +22,3 @@ export interface Tables {
   transact(plan: (read: Read) => Promise<Write[]>): Promise<void>;
   clear(): Promise<void>;
 }
-
-export const NEWER_FORMAT =
-  'Your workouts were stored by a newer version of this app, and have been left as they are. ' +
-  'Update the app to open them.';
-
-export const STORAGE_FULL =
-  'There is no room left on this device. Everything stored before is safe. ' +
-  'Free some space and try again.';

@@ -1,7 +1,9 @@
 import Archive from 'lucide-react-native/icons/archive';
 import History from 'lucide-react-native/icons/history';
 import { useState } from 'react';
-import { chooseBackup, useBackup } from '@/state/backup';
+import { startImport } from '@/features/importing/start-import';
+import { pickFiles } from '@/platform/files';
+import { useBackup } from '@/state/backup';
 import { useLibrary } from '@/state/library';
 import { Row } from '@/ui/Row';
 import { BackupSheet } from './BackupSheet';
@@ -28,7 +30,7 @@ export function BackupRows() {
         icon={History}
         label="Restore a backup"
         detail="Adds to what is here and deletes nothing"
-        onPress={chooseBackup}
+        onPress={() => startImport(pickFiles({ multiple: false, accept: '.zip' }))}
       />
     </>
   );

@@ -1,13 +1,16 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Shield from 'lucide-react-native/icons/shield';
+import { StyleSheet } from 'react-native';
 import { HealthSection } from '@/features/health/HealthSection';
+import { ImportButtons } from '@/features/importing/ImportButtons';
 import { ProSection } from '@/features/paywall/ProSection';
 import { StreetMapsSection } from '@/features/street-maps/StreetMapsSection';
 import { Page } from '@/ui/Page';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
-import { useColors } from '@/ui/theme';
+import { Text } from '@/ui/Text';
+import { SPACE, useColors } from '@/ui/theme';
 import { BackupRows } from './BackupRows';
 import { Credits } from './Credits';
 import { DeleteAllRow } from './DeleteAllRow';
@@ -21,6 +24,13 @@ export function SettingsScreen() {
       <LookSection />
       <ProSection />
       <HealthSection />
+      <Section title="Import">
+        <Text variant="caption" tone="muted" style={styles.hint}>
+          GPX, TCX and FIT files, or a whole export from Strava, Garmin or Apple Health. Importing
+          again adds only what is new, and keeps your favorites and edits.
+        </Text>
+        <ImportButtons kind="secondary" />
+      </Section>
       <StreetMapsSection />
       <Section title="Your data">
         <StorageRows />
@@ -42,3 +52,5 @@ export function SettingsScreen() {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ hint: { paddingBottom: SPACE.m } });

@@ -1,8 +1,10 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useEffect, useState } from 'react';
+import { counted } from '@/core/importing/describe-report';
+import { unreadableMessage } from '@/core/library/messages';
 import { measureStorage, requestPersistence } from '@/platform/storage';
 import type { StorageUse } from '@/platform/storage/types';
-import { clearUnreadable, unreadableMessage, useLibrary } from '@/state/library';
+import { clearUnreadable, useLibrary } from '@/state/library';
 import { showNotice } from '@/state/notice';
 import { useFormat } from '@/state/preferences';
 import { Banner } from '@/ui/Banner';
@@ -31,7 +33,7 @@ export function StorageRows() {
     });
   }
 
-  const count = `${format.count(workouts.length)} workout${workouts.length === 1 ? '' : 's'}`;
+  const count = counted(workouts.length, 'workout', format.count);
   return (
     <>
       <Row icon={HardDrive} label="Storage used" detail={`${count}, on this device only`}>

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { createStore } from '@/core/library/create-store';
-import { FORMAT_VERSION, NEWER_FORMAT, STORAGE_FULL } from '@/core/library/tables';
+import { NEWER_FORMAT, STORAGE_FULL } from '@/core/library/messages';
+import { FORMAT_VERSION } from '@/core/library/tables';
 import { DATABASES, sqliteDatabase } from '../../../test/databases';
 import { dumpStore, storedWorkout } from '../../../test/stored-workouts';
 

@@ -1,12 +1,7 @@
 import { openDB, unwrap, type IDBPDatabase, type IDBPObjectStore } from 'idb';
 import { errorMessage } from '@/core/error-message';
-import {
-  FORMAT_VERSION,
-  NEWER_FORMAT,
-  STORAGE_FULL,
-  TABLES,
-  type Tables,
-} from '@/core/library/tables';
+import { NEWER_FORMAT, STORAGE_FULL } from '@/core/library/messages';
+import { FORMAT_VERSION, TABLES, type Tables } from '@/core/library/tables';
 
 const BLOCKED =
   'This browser is not letting the app store anything. ' +

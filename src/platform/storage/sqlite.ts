@@ -1,13 +1,7 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 import { errorMessage } from '@/core/error-message';
-import {
-  FORMAT_VERSION,
-  NEWER_FORMAT,
-  STORAGE_FULL,
-  TABLES,
-  type Read,
-  type Tables,
-} from '@/core/library/tables';
+import { NEWER_FORMAT, STORAGE_FULL } from '@/core/library/messages';
+import { FORMAT_VERSION, TABLES, type Read, type Tables } from '@/core/library/tables';
 import { createSerialQueue } from '@/core/serial-queue';
 
 export type Database = Pick<

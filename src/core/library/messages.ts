@@ -1,0 +1,13 @@
+export const NEWER_FORMAT =
+  'Your workouts were stored by a newer version of this app, and have been left as they are. ' +
+  'Update the app to open them.';
+
+export const STORAGE_FULL =
+  'There is no room left on this device. Everything stored before is safe. ' +
+  'Free some space and try again.';
+
+export function unreadableMessage(count: number): string {
+  const [subject, object] =
+    count === 1 ? ['One workout is', 'it'] : [`${count} workouts are`, 'them'];
+  return `${subject} damaged in storage. The rest are safe. Import ${object} again, or restore a backup.`;
+}
