@@ -36,8 +36,9 @@ export function isCurrent(picture: Picture | null, scene: Scene, viewport: Viewp
 }
 
 interface Session extends Heat {
-  /** The kinds of request that the engine is working on. */
+  /** The kinds of job that are running, and those that are to run next. */
   working: Set<string>;
+  requested: Set<string>;
 }
 
 let session: Session | null = null;
@@ -49,6 +50,7 @@ function currentSession(): Session {
   return (session ??= {
     ...openHeat(() => useHeat.setState({ failure: 'Its background worker stopped.' })),
     working: new Set(),
+    requested: new Set(),
   });
 }
 
@@ -78,13 +80,16 @@ export function wantHeat(next: typeof wanted): void {
   void catchUp();
 }
 
-/** Runs one loop of each kind at a time, so that requests which pile up become one. */
-async function work(kind: string, loop: (own: Session) => Promise<void>): Promise<void> {
+/** Runs one job of each kind at a time. Requests that pile up meanwhile become one more run. */
+async function work(kind: string, job: (own: Session) => Promise<void>): Promise<void> {
   const own = currentSession();
-  if (own.working.has(kind) || useHeat.getState().failure !== null) return;
+  own.requested.add(kind);
+  if (own.working.has(kind)) return;
   own.working.add(kind);
   try {
-    await loop(own);
+    while (own.requested.delete(kind) && session === own && useHeat.getState().failure === null) {
+      await job(own);
+    }
   } catch (error) {
     if (session === own) useHeat.setState({ failure: errorMessage(error) });
   } finally {
@@ -93,30 +98,26 @@ async function work(kind: string, loop: (own: Session) => Promise<void>): Promis
 }
 
 function catchUp(): Promise<void> {
-  clearTimeout(surroundingsTimer);
   return work('heat', async (own) => {
-    while (wanted) {
-      const { scene, viewport, withSurroundings } = wanted;
-      const { picture, surroundings } = useHeat.getState();
-      if (isCurrent(picture, scene, viewport)) {
-        if (withSurroundings && surroundings === null) {
-          surroundingsTimer = setTimeout(drawSurroundings, SURROUNDINGS_DELAY_MS);
-        }
-        return;
-      }
+    clearTimeout(surroundingsTimer);
+    if (!wanted) return;
+    const { scene, viewport, withSurroundings } = wanted;
+    const { picture } = useHeat.getState();
+    if (!isCurrent(picture, scene, viewport)) {
       const coverage = coverageFor(viewport);
       if (picture?.scene !== scene) void own.engine.show(scene);
       const url = await own.engine.draw(coverage);
       if (session !== own) return;
       useHeat.setState({ picture: { url, scene, coverage }, surroundings: null });
     }
+    if (withSurroundings) surroundingsTimer = setTimeout(drawSurroundings, SURROUNDINGS_DELAY_MS);
   });
 }
 
 function drawSurroundings(): Promise<void> {
   return work('surroundings', async ({ engine }) => {
-    const { picture } = useHeat.getState();
-    if (!picture || !wanted) return;
+    const { picture, surroundings: drawn } = useHeat.getState();
+    if (!picture || !wanted || drawn !== null) return;
     const surroundings = await engine.drawSurroundings(wanted.viewport, picture.coverage.box);
     if (useHeat.getState().picture === picture) useHeat.setState({ surroundings });
   });
@@ -127,13 +128,10 @@ export function wantLatest(stop: number | null): void {
   wantedLatest = stop;
   if (stop === null) return useHeat.setState({ latest: null });
   void work('latest', async ({ engine }) => {
-    for (let drawn = null; wantedLatest !== null && wantedLatest !== drawn;) {
-      const { picture } = useHeat.getState();
-      if (!picture) return;
-      drawn = wantedLatest;
-      const latest = await engine.drawLatest(drawn, picture.coverage);
-      if (wantedLatest !== null) useHeat.setState({ latest });
-    }
+    const { picture } = useHeat.getState();
+    if (!picture || wantedLatest === null) return;
+    const latest = await engine.drawLatest(wantedLatest, picture.coverage);
+    if (wantedLatest !== null) useHeat.setState({ latest });
   });
 }
 

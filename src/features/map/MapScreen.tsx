@@ -4,6 +4,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FilterBar } from '@/features/filters/FilterBar';
 import { NoWorkouts } from '@/features/filters/NoWorkouts';
+import { HealthBanner } from '@/features/health/HealthBanner';
+import { ImportStatus } from '@/features/importing/ImportStatus';
 import { FreeLimitBanner } from '@/features/paywall/FreeLimitBanner';
 import { useImport } from '@/state/importing';
 import { useLibrary } from '@/state/library';
@@ -49,6 +51,8 @@ export function MapScreen({ covered = false }: { covered?: boolean }) {
           </View>
         )}
         <View style={styles.notices}>
+          <ImportStatus />
+          <HealthBanner />
           <FreeLimitBanner />
           <MapNotice showEverything={camera.showEverything} />
         </View>
