@@ -1,28 +1,32 @@
 import { FitBaseType, FitEncoder } from 'fit-file-parser';
+import type { Recording } from '../src/core/workout/recording';
 
 // FIT and TCX as devices write them, from a recording. GPX has a writer in the app itself.
 
 const FIT_SPORTS = { running: 1, cycling: 2, walking: 11, hiking: 17 };
-const TCX_SPORTS = { running: 'Running', cycling: 'Biking' };
+const TCX_SPORTS = { running: 'Running', cycling: 'Biking', walking: 'Other', hiking: 'Other' };
 
-const field = (size, baseType, invalid) => (number, value) => ({
-  number,
-  size,
-  baseType,
-  value: Number.isFinite(value) ? Math.round(value) : invalid,
-});
-export const u8 = field(1, FitBaseType.Uint8, 0xff);
-export const u16 = field(2, FitBaseType.Uint16, 0xffff);
-export const u32 = field(4, FitBaseType.Uint32, 0xffffffff);
+type Leg = Recording & { fitSport?: number; fitSubSport?: number };
+
+const field =
+  (size: number, baseType: number, invalid: number) => (number: number, value: number) => ({
+    number,
+    size,
+    baseType,
+    value: Number.isFinite(value) ? Math.round(value) : invalid,
+  });
+const u8 = field(1, FitBaseType.Uint8, 0xff);
+const u16 = field(2, FitBaseType.Uint16, 0xffff);
+const u32 = field(4, FitBaseType.Uint32, 0xffffffff);
 const s32 = field(4, FitBaseType.Sint32, 0x7fffffff);
-const fitTime = (time) => FitEncoder.toFitTimestamp(new Date(time));
-const semicircles = (degrees) => Math.min(2 ** 31 - 2, (degrees * 2 ** 31) / 180);
-const scaled = (value, scale) => (value === null ? NaN : value * scale);
-const heartRate = (i) => 120 + (i % 41);
-const cadence = (i) => 75 + (i % 19);
+const fitTime = (time: number) => FitEncoder.toFitTimestamp(new Date(time));
+const semicircles = (degrees: number) => Math.min(2 ** 31 - 2, (degrees * 2 ** 31) / 180);
+const scaled = (value: number | null, scale: number) => (value === null ? NaN : value * scale);
+const heartRate = (i: number) => 120 + (i % 41);
+const cadence = (i: number) => 75 + (i % 19);
 
-/** Several recordings make a multisport file. A recording may carry `fitSport` and `fitSubSport`. */
-export function writeFit(recordings, { summaryFirst = false, fileType = 4 } = {}) {
+/** Several recordings make a multisport file. */
+export function writeFit(recordings: Leg | Leg[], { summaryFirst = false, fileType = 4 } = {}) {
   const encoder = new FitEncoder();
   const legs = [recordings].flat();
   encoder.writeMessage(0, [u8(0, fileType), u16(1, 255), u32(4, fitTime(legs[0].start))]);
@@ -50,11 +54,11 @@ export function writeFit(recordings, { summaryFirst = false, fileType = 4 } = {}
   return encoder.close();
 }
 
-function sessionOf({ start, end, sport, fitSport, fitSubSport = 0, indoor, device }) {
+function sessionOf({ start, end, sport, fitSport, fitSubSport = 0, indoor, device }: Leg) {
   return [
     u32(253, fitTime(end)),
     u32(2, fitTime(start)),
-    u8(5, fitSport ?? FIT_SPORTS[sport] ?? 0),
+    u8(5, fitSport ?? (sport ? FIT_SPORTS[sport] : 0)),
     u8(6, indoor ? 58 : fitSubSport),
     u32(7, end - start),
     u32(8, scaled(device.durationS, 1000)),
@@ -64,15 +68,15 @@ function sessionOf({ start, end, sport, fitSport, fitSubSport = 0, indoor, devic
   ];
 }
 
-const element = (name, value) =>
+const element = (name: string, value: string | number | null) =>
   value === null || Number.isNaN(value) ? '' : `<${name}>${value}</${name}>`;
 
-export function writeTcx({ start, sport, device, points }) {
-  const iso = (time) => new Date(time).toISOString();
+export function writeTcx({ start, sport, device, points }: Recording): string {
+  const iso = (time: number) => new Date(time).toISOString();
   const lines = [
     '<?xml version="1.0" encoding="UTF-8"?>',
     '<TrainingCenterDatabase xmlns="http://www.garmin.com/xmlschemas/TrainingCenterDatabase/v2">',
-    `<Activities><Activity Sport="${TCX_SPORTS[sport] ?? 'Other'}"><Id>${iso(start)}</Id>`,
+    `<Activities><Activity Sport="${sport ? TCX_SPORTS[sport] : 'Other'}"><Id>${iso(start)}</Id>`,
     `<Lap StartTime="${iso(start)}">`,
     element('TotalTimeSeconds', device.durationS),
     element('DistanceMeters', device.distanceM),

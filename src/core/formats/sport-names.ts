@@ -13,7 +13,7 @@ const SPORT_STEMS: [Sport, RegExp][] = [
   ],
   [
     'running',
-    /run|jog|treadmill|lauf|hardlo|course à pied|^course|^trail$|carrera|correr|corrida|\bcorsa|бег|bieg|löp|lø[bp]|ラン|跑|달리기|러닝|lari\b/,
+    /\brun|run(ning)?\b|jog|treadmill|lauf|hardlo|course à pied|^course|^trail$|carrera|correr|corrida|\bcorsa|бег|bieg|löp|lø[bp]|ラン|跑|달리기|러닝|lari\b/,
   ],
   [
     'hiking',

@@ -17,14 +17,16 @@ export const inflateInPieces: Inflater = async function* (chunks, compression) {
   const stream = new (compression === 'gzip' ? Gunzip : Inflate)(
     (bytes) => void output.push(bytes),
   );
-  const push = (piece: Uint8Array, isLast: boolean) => {
+  function* push(piece: Uint8Array, isLast: boolean) {
+    let damage;
     try {
       stream.push(piece, isLast);
     } catch (cause) {
-      throw new DamagedStream('The compressed data is damaged.', { cause });
+      damage = new DamagedStream('The compressed data is damaged.', { cause });
     }
-    return output.splice(0).filter((bytes) => bytes.length > 0);
-  };
+    yield* output.splice(0).filter((bytes) => bytes.length > 0);
+    if (damage) throw damage;
+  }
   for await (const chunk of chunks) {
     for (let at = 0; at < chunk.length; at += PIECE_BYTES) {
       yield* push(chunk.subarray(at, at + PIECE_BYTES), false);

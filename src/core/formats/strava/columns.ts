@@ -28,7 +28,7 @@ export function findColumns(header: string[], rows: string[][]) {
   };
   const mostly = (test: (value: string) => boolean) =>
     headings.findIndex(
-      (_, i) => sample.filter((row) => test(row[i] ?? '')).length > sample.length / 2,
+      (_, i) => sample.filter((row) => test(row[i] ?? '')).length * 2 >= (sample.length || 1),
     );
 
   const date = named(/^(activity )?date$/, () => mostly(looksLikeDate));
@@ -43,11 +43,12 @@ export function findColumns(header: string[], rows: string[][]) {
 
   // One distance is in the account's unit and one in metres. In 2018 there was only the latter.
   const is2018 = headings.includes('id') && headings.includes('filename');
-  const repeat = headings.indexOf(headings[firstDistance], firstDistance + 1);
+  const repeat = headings.indexOf(headings[firstDistance] || '?', firstDistance + 1);
   const read = createNumberReader([]);
   const firstIsLarger = sample.filter((row) => read(row[firstDistance]) > read(row[repeat]));
   const distanceM = is2018 || firstIsLarger.length > sample.length / 2 ? firstDistance : repeat;
-  const isIndex = file >= 0 || (type >= 0 && (distanceM >= 0 || headings.includes('activity id')));
+  const listsFiles = rows.some((row) => /^activities[/\\]/.test(row[file] ?? ''));
+  const isIndex = listsFiles || (type >= 0 && (distanceM >= 0 || headings.includes('activity id')));
   if (!isIndex) return null;
 
   const beside = (steps: number) => () => (is2018 || distanceM < 0 ? -1 : distanceM + steps);

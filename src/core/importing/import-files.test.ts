@@ -1,0 +1,139 @@
+import { expect, test, vi } from 'vitest';
+import { createMemoryLibrary } from '../../../scripts/inspect-files';
+import { writeFit } from '../../../test/activity-files';
+import {
+  filesOf,
+  gpxOn,
+  HEALTH_RECORD,
+  healthWorkout,
+  healthXml,
+  inspect,
+  rideOn,
+  zipOf,
+} from '../../../test/imports';
+import { inflateInPieces } from '../formats/archive/inflate';
+import { resolveWorkouts } from '../library/resolve-workouts';
+import { importFiles } from './import-files';
+import { interruptible } from './interruption';
+import { readJob } from './read-job';
+
+const rides = (count) =>
+  Object.fromEntries(Array.from({ length: count }, (_, day) => [`${day}.gpx`, gpxOn(day)]));
+
+/** As on the phone: one job at a time, on this thread. */
+async function run(files, library, { cancelWhen = () => false } = {}) {
+  const controller = new AbortController();
+  const [read, progress] = [[], []];
+  const report = await importFiles(files, {
+    library,
+    signal: controller.signal,
+    onProgress(latest) {
+      progress.push(latest);
+      if (cancelWhen(latest)) controller.abort();
+    },
+    startRunner(stop) {
+      const pause = interruptible(async () => {}, stop);
+      const machine = { inflate: inflateInPieces, pause, chunkBytes: 4096 };
+      return { capacity: 1, machine, run: (job) => (read.push(job.source), readJob(job, machine)) };
+    },
+  });
+  return { ...report, read, progress };
+}
+
+const workoutsOf = (library) => resolveWorkouts(library.summaries().values(), library.edits());
+
+test('one bad file costs only itself, and importing again adds and writes nothing', async () => {
+  const library = createMemoryLibrary();
+  const unreadable = { path: 'gone.fit', size: 9, read: () => Promise.reject(new Error('Moved')) };
+  const files = [
+    unreadable,
+    ...filesOf({ 'bad.gpx': 'x', ...rides(3), 'twin.fit': writeFit(rideOn(0)) }),
+  ];
+  const first = await run(files, library);
+  expect(first).toMatchObject({ added: 3, duplicates: 1, failure: null, cancelled: false });
+  expect(first.skipped.map(({ source }) => source)).toEqual(['gone.fit', 'bad.gpx']);
+  expect(first.progress.at(-1)).toEqual({ workouts: 4, routes: 4, fraction: expect.closeTo(1) });
+
+  const commit = vi.fn();
+  expect(await run(files, { ...library, commit })).toMatchObject({ added: 0, duplicates: 4 });
+  expect(commit).not.toHaveBeenCalled();
+});
+
+test.each([false, true])(
+  'keeps the whole file over its cut copy (cut first: %s)',
+  async (cutFirst) => {
+    const library = createMemoryLibrary();
+    const whole = gpxOn(0);
+    const versions = [whole, whole.slice(0, -20), whole.slice(0, 12_000)];
+    for (const text of cutFirst ? versions.reverse() : versions)
+      await run(filesOf({ 'a.gpx': text }), library);
+    const [workout, ...others] = workoutsOf(library);
+    expect([workout.route.points, workout.recorded.partial, others]).toEqual([201, undefined, []]);
+  },
+);
+
+test('a cancelled import keeps what it read, and the next one reads only the rest', async () => {
+  const library = createMemoryLibrary();
+  const files = filesOf({ 'all.zip': zipOf(rides(10)) });
+  const first = await run(files, library, { cancelWhen: ({ workouts }) => workouts === 7 });
+  expect(first).toMatchObject({ added: 7, cancelled: true, failure: null, skipped: [] });
+
+  const second = await run(files, library);
+  expect(second).toMatchObject({ added: 3, duplicates: 7, cancelled: false, read: { length: 3 } });
+  expect((await run(files, library)).read).toHaveLength(10);
+});
+
+test('resuming tells apart two files of one name, and trusts no other choice of files', async () => {
+  const library = createMemoryLibrary();
+  const named = (...days) => days.flatMap((day) => filesOf({ 'ride.gpx': gpxOn(day) }));
+  const cancelWhen = ({ workouts }) => workouts === 1;
+  await run(named(0, 1), library, { cancelWhen });
+  expect(await run(named(0, 1), library)).toMatchObject({ added: 1, duplicates: 1 });
+  await run(named(2, 3), library, { cancelWhen });
+  expect(await run(named(4), library)).toMatchObject({ added: 1 });
+});
+
+test('resuming does not go through a Health export again', async () => {
+  const library = createMemoryLibrary();
+  const xml = healthXml(
+    HEALTH_RECORD.repeat(9000),
+    ...[0, 1, 2].map((day) => healthWorkout(day, 'Running')),
+  );
+  const [file] = filesOf({ 'export.xml': xml });
+  await run([file], library, { cancelWhen: ({ workouts }) => workouts === 1 });
+
+  const read = vi.fn(file.read);
+  expect(await run([{ ...file, read }], library)).toMatchObject({ added: 2, duplicates: 1 });
+  expect(read.mock.calls.every(([offset]) => offset === 0)).toBe(true);
+});
+
+test('a full disk ends the import with that reason, and importing again completes it', async () => {
+  const library = createMemoryLibrary();
+  const files = filesOf(
+    Object.fromEntries(Array.from({ length: 450 }, (_, day) => [`${day}.gpx`, gpxOn(day)])),
+  );
+  let writes = 0;
+  const commit = (change) =>
+    writes++ === 0 ? library.commit(change) : Promise.reject(new Error('The disk is full.'));
+  const failed = await run(files, { ...library, commit });
+  expect(failed).toMatchObject({
+    failure: 'The disk is full.',
+    cancelled: false,
+    added: workoutsOf(library).length,
+  });
+  expect(failed.read.length).toBeLessThan(450);
+  expect(writes).toBe(2);
+
+  await run(files, library);
+  expect(workoutsOf(library)).toHaveLength(450);
+});
+
+test('lists the odd file that is no activity, but not a folder full of them', async () => {
+  const notes = (count) =>
+    Object.fromEntries(Array.from({ length: count }, (_, i) => [`f/${i}.txt`, 'note']));
+  expect((await inspect({ ...notes(2), ...rides(1) })).skipped).toHaveLength(2);
+  expect((await inspect({ ...notes(30), ...rides(1) })).skipped).toEqual([]);
+  expect((await inspect(notes(30))).skipped).toEqual([
+    { source: '30 files', reason: 'No FIT, GPX or TCX recording was found in it.' },
+  ]);
+});
