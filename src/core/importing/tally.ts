@@ -1,9 +1,10 @@
 import type { PreparedWorkout, Summary } from '../workout/summary';
 import { countAdded } from './count-added';
+import { groupByReason } from './describe-report';
 import { mergeInto, outcomeOf, type Outcome } from './job';
 import type { ImportContext, ImportReport } from './report';
 
-/** More than this many files that are no activity came with a folder, and were not chosen. */
+/** More than this many files of a kind that is no activity came with a folder, and were not chosen. */
 const MAX_UNRELATED_LISTED = 20;
 
 /** Counts what an import reads, for its progress and its report. */
@@ -55,11 +56,15 @@ export class Tally {
 
   report(stored: Summary[]): Omit<ImportReport, 'cancelled' | 'failure'> {
     const { skipped, partial, unrelated } = this.lines;
+    const kinds = groupByReason(unrelated).filter(
+      ({ sources }) => sources.length <= MAX_UNRELATED_LISTED,
+    );
+    const rare = new Set(kinds.map(({ reason }) => reason));
     const added = countAdded(this.before, stored);
     return {
       added,
       duplicates: stored.length - added + this.repeats,
-      skipped: skipped.concat(unrelated.length > MAX_UNRELATED_LISTED ? [] : unrelated),
+      skipped: skipped.concat(unrelated.filter(({ reason }) => rare.has(reason))),
       partial,
     };
   }
