@@ -5,15 +5,25 @@ import type { Sport } from '../workout/sport';
 import type { BestEffort } from '../workout/summary';
 import { odometerOf } from './odometer';
 
-const EFFORTS_M: Partial<Record<Sport, number[]>> = {
-  running: [1000, 1609.344, 5000, 10_000, 21_097.5, 42_195],
-  cycling: [10_000, 20_000, 40_000, 100_000],
+/** In ascending order. */
+export const EFFORTS: Record<Sport, { distanceM: number; name: string }[]> = {
+  running: [
+    { distanceM: 1000, name: '1 km' },
+    { distanceM: 1609.344, name: '1 mile' },
+    { distanceM: 5000, name: '5 km' },
+    { distanceM: 10_000, name: '10 km' },
+    { distanceM: 21_097.5, name: 'Half marathon' },
+    { distanceM: 42_195, name: 'Marathon' },
+  ],
+  cycling: [10, 20, 40, 100].map((km) => ({ distanceM: km * 1000, name: `${km} km` })),
+  walking: [],
+  hiking: [],
 };
 
 /** By the clock, as in a race: a stop within an effort counts. `workoutM` is the workout's total. */
 export function bestEfforts(route: MeasuredRoute, sport: Sport, workoutM: number): BestEffort[] {
-  const distances = EFFORTS_M[sport];
-  if (!distances) return [];
+  const distances = EFFORTS[sport].map(({ distanceM }) => distanceM);
+  if (distances.length === 0) return [];
   const { averageMps, topMps } = LIMITS[sport];
   const along = odometerOf(route, workoutM);
   let uncountedM = 0;
