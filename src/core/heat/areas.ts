@@ -3,8 +3,8 @@ import type { Summary } from '../workout/summary';
 
 type Located = Pick<Summary, 'route'>;
 
-const CELL_DEGREES = 0.25;
-const COLUMNS = 360 / CELL_DEGREES;
+const COLUMNS = 3600;
+const CELL_DEGREES = 360 / COLUMNS;
 /** On each side, this share of the busiest area's routes may reach out of it. */
 const OUTLIERS = 0.1;
 

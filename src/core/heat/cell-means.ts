@@ -6,7 +6,7 @@ const UNDRAWN = -100;
 /** A cell is drawn again when its mean is this many bands from the middle of the one it shows. */
 const DRIFT = 0.9;
 const MIN_RUN = 3;
-const BRIDGE = 4;
+const BRIDGE = 8;
 
 interface Options {
   /** Passes from this position up are climbs, and outweigh every descent. */

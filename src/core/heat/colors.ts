@@ -4,10 +4,10 @@ import type { Summary } from '../workout/summary';
 
 /** From a road used once to the most used. Lightness rises all the way, so hue is not needed. */
 const PALETTE_RAMPS: Record<Palette, string[]> = {
-  classic: ['#5b43c9', '#a93bd4', '#f5378c', '#ff8452', '#ffd27a', '#fffbea'],
-  fire: ['#a3260f', '#dd3d0e', '#ff7512', '#ffb02b', '#ffe680', '#fffdf0'],
-  ice: ['#2b4fc7', '#1f7cec', '#1cb0f4', '#5cdcf6', '#b5f4fa', '#ffffff'],
-  mono: ['#5f5b69', '#807c8a', '#a29fab', '#c4c2cb', '#e4e3e8', '#ffffff'],
+  classic: ['#6650de', '#b03fdc', '#f5378c', '#ff8452', '#ffd27a', '#fffbea'],
+  fire: ['#b52c10', '#e5450e', '#ff7512', '#ffb02b', '#ffe680', '#fffdf0'],
+  ice: ['#315be0', '#1f85f0', '#1cb0f4', '#5cdcf6', '#b5f4fa', '#ffffff'],
+  mono: ['#686473', '#878391', '#a29fab', '#c4c2cb', '#e4e3e8', '#ffffff'],
 };
 const ELEVATION_RAMP = ['#5560e0', '#1fa3cf', '#35cf94', '#bfe04a', '#ffcf70', '#fff2ea'];
 const PACE_RAMP = ['#3f6df5', '#9a5cf0', '#f24f9f', '#ff9447', '#fff07a'];
