@@ -66,7 +66,7 @@ export const LAYOUTS: Record<VideoFormat | 'poster', Layout> = {
     figures: [row(1236, 172), ...columns(row(1416, 90), [1, 1, 1])],
     credit: row(1512, 20),
     stage: { x: 70, y: 510, width: 940, height: 720 },
-    polaroids: { x: 24, y: 484, width: 890, height: 760 },
+    polaroids: { x: 24, y: 484, width: 890, height: 748 },
     shades: [
       [250, 620],
       [1500, 1150],

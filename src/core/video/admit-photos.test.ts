@@ -1,0 +1,45 @@
+import { expect, test } from 'vitest';
+import { admitPhotos } from './admit-photos';
+import { exifPosition, exifTime } from './exif';
+
+const picked = (name, fields = {}) => ({
+  name,
+  position: { lat: 1, lon: 1 },
+  takenAt: null,
+  readJpeg: async () => 'jpeg',
+  ...fields,
+});
+const locate = async ({ lat }) => (lat > 50 ? 'far' : 'hidden');
+
+test('each refusal says which photo and why, and costs no room', async () => {
+  const { admitted, refusals } = await admitPhotos(
+    [
+      picked('a.jpg', { position: null }),
+      picked('b.jpg', { position: { lat: 60, lon: 1 } }),
+      picked('c.heic', { readJpeg: () => Promise.reject(new Error('No HEIC here.')) }),
+      ...['d.jpg', 'e.jpg', 'f.jpg'].map((name) => picked(name)),
+    ],
+    2,
+    locate,
+  );
+  expect(admitted.map(({ name }) => name)).toEqual(['d.jpg', 'e.jpg']);
+  expect(refusals).toEqual([
+    'a.jpg has no location, so there is no place to show it.',
+    'b.jpg was taken too far from the routes in this video.',
+    'c.heic was not added. No HEIC here.',
+    'Up to 5 photos',
+  ]);
+});
+
+test("EXIF's unsigned degrees take their sign from the hemisphere", () => {
+  expect(exifPosition([33.9, 'S'], [70.6, 'W'])).toEqual({ lat: -33.9, lon: -70.6 });
+  expect(exifPosition([-33.9], [151.2])).toEqual({ lat: -33.9, lon: 151.2 });
+  for (const degrees of [0, undefined, NaN, 200]) {
+    expect(exifPosition([degrees, 'N'], [degrees, 'E'])).toBeNull();
+  }
+});
+
+test("EXIF's time is read, and a blank one is unknown", () => {
+  expect(exifTime('2021:04:11 15:47:53')).toBe(Date.UTC(2021, 3, 11, 15, 47, 53));
+  expect([undefined, '0000:00:00 00:00:00'].map(exifTime)).toEqual([null, null]);
+});

@@ -1,0 +1,162 @@
+import { describe, expect, test } from 'vitest';
+import { DOOR, loop, spokes, subjectOf } from '../../../test/outings';
+import { placeAlong } from '../../../test/routes';
+import { prepareFootage } from './footage';
+import { FRAMES, LAYOUTS, safeArea } from './layout';
+import { Lens } from './lens';
+import { locatePhoto } from './photos';
+import { headIndex, spotAt } from './trail';
+
+const SYDNEY = { lat: -33.9, lon: 151.2 };
+const FIJI = { lat: -16.8, lon: 179.995 };
+
+const holds = (outer, { x, y, width = 0, height = 0 }) =>
+  x >= outer.x - 0.01 &&
+  y >= outer.y - 0.01 &&
+  x + width <= outer.x + outer.width + 0.01 &&
+  y + height <= outer.y + outer.height + 0.01;
+const overlap = (a, b) =>
+  a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+const positionAt = ({ points }, share) => {
+  const i = Math.floor(points.length * share);
+  return { lat: points.lat[i], lon: points.lon[i], takenAt: points.time[i] };
+};
+
+async function film(subject, format = 'story', positions = []) {
+  const placed = [];
+  for (const photo of positions) placed.push({ ...(await locatePhoto(subject, photo)), photo });
+  const { frameAt } = await (await prepareFootage(subject)).storyboard(LAYOUTS[format], placed);
+  return Array.from({ length: FRAMES }, (_, index) => frameAt(index));
+}
+
+const lensOf = ({ shot, layout }) => new Lens(shot, layout.stage);
+
+const HISTORIES = {
+  'a 300 m walk': [loop(300, { sport: 'walking' })],
+  'a 300 km ride': [loop(300_000)],
+  'a ride over the antimeridian': [loop(30_000, { from: FIJI })],
+  'three rides far apart': [DOOR, SYDNEY, FIJI].map((from, day) => loop(20_000, { from, day })),
+  'a history with a holiday': [...spokes(60), loop(9000, { from: SYDNEY, day: 30.5 })],
+};
+
+describe.each(Object.entries(HISTORIES))('%s', (_, recordings) => {
+  const subject = subjectOf(recordings);
+  // Three on one spot are the hardest to keep apart.
+  const last = recordings.at(-1);
+  const photos = [0.5, 0.5, 0.5, 0.6]
+    .map((share) => positionAt(recordings[0], share))
+    .concat(positionAt(last, 0.4));
+
+  test.each(['story', 'post'])(
+    'keeps words and polaroids in the safe area of a %s',
+    async (format) => {
+      const frames = await film(subject, format, photos);
+      const { tag, title, figures, legend, credit } = LAYOUTS[format];
+      const safe = safeArea(LAYOUTS[format]);
+      const faults = frames.flatMap(({ polaroids }, index) => {
+        const boxes = [tag, title, ...figures, legend, credit, ...polaroids.map(({ box }) => box)];
+        const fine = boxes.every(
+          (box, i) => holds(safe, box) && !boxes.slice(0, i).some((other) => overlap(box, other)),
+        );
+        return fine ? [] : index;
+      });
+      expect(faults).toEqual([]);
+      const seen = frames.flatMap(({ polaroids }) =>
+        polaroids.filter(({ box }) => box.width > 120),
+      );
+      expect(new Set(seen.map(({ photo }) => photo)).size).toBe(5);
+    },
+  );
+
+  test('moves the camera without a jolt, except at a cut in the dark', async () => {
+    const frames = await film(subject);
+    const jolts = frames.slice(1).map((frame, i) => {
+      const before = frames[i];
+      if (frame.ground !== before.ground) return frame.light < 0.2 ? 0 : Infinity;
+      const [from, to] = [before, frame].map((f) => lensOf(f).pointOf({ ...before.shot, z: 0 }));
+      return Math.hypot(to.x - from.x, to.y - from.y);
+    });
+    expect(Math.max(...jolts)).toBeLessThan(40);
+    expect(frames.every(({ shot }) => shot.pitch > 0.4)).toBe(true);
+  });
+});
+
+test.each(Object.keys(HISTORIES).slice(0, 3))('follows %s, then shows it whole', async (name) => {
+  const frames = await film(subjectOf(HISTORIES[name]));
+  const { stage } = LAYOUTS.story;
+  for (const frame of frames) {
+    const [{ trail, progress }] = frame.trails;
+    const head = lensOf(frame).pointOf(spotAt(trail, headIndex(trail, progress)));
+    expect(holds({ ...stage, x: 30, width: 1020 }, head)).toBe(true);
+  }
+  const end = frames.at(-1);
+  const [{ trail, progress }] = end.trails;
+  const points = trail.x.map((_, i) => lensOf(end).pointOf(spotAt(trail, i)));
+  const spread = (axis) =>
+    Math.max(...points.map((p) => p[axis])) - Math.min(...points.map((p) => p[axis]));
+  expect(progress).toBe(1);
+  expect(points.every((point) => holds({ x: 60, y: 500, width: 960, height: 740 }, point))).toBe(
+    true,
+  );
+  expect(Math.max(spread('x') / stage.width, spread('y') / stage.height)).toBeGreaterThan(0.45);
+  expect(frames[200].shot.scale).toBeGreaterThan(1.3 * end.shot.scale);
+});
+
+test('a polaroid pops up beside the head as it passes the place', async () => {
+  const ride = loop(30_000);
+  const frames = await film(subjectOf([ride]), 'story', [positionAt(ride, 0.3)]);
+  const first = frames.find(({ polaroids }) => polaroids.length > 0);
+  const [{ pin, box }] = first.polaroids;
+  expect(first.trails[0].progress).toBeCloseTo(0.3, 1);
+  expect(Math.hypot(box.x + box.width / 2 - pin.x, box.y + box.height - pin.y)).toBeLessThan(80);
+});
+
+test('far-apart routes are each filmed close up, in date order', async () => {
+  const frames = await film(subjectOf(HISTORIES['three rides far apart']));
+  const grounds = [...new Set(frames.map(({ ground }) => ground))];
+  expect(grounds.map(({ pieces }) => pieces[0].route)).toEqual([0, 1, 2]);
+});
+
+test('a long history builds up over its busiest area, with few routes in motion at once', async () => {
+  const frames = await film(subjectOf([...spokes(200), loop(9000, { from: SYDNEY, day: 30.5 })]));
+  const done = frames.map(({ routesOnGround }) => routesOnGround);
+  expect(new Set(frames.map(({ ground }) => ground)).size).toBe(1);
+  expect(done).toEqual(done.toSorted((a, b) => a - b));
+  expect([done[0], done.at(-1)]).toEqual([0, 201]);
+  expect(Math.max(...frames.map(({ trails }) => trails.length))).toBeLessThanOrEqual(6);
+  expect(frames.at(-1).figures[1]).toMatchObject({ label: 'Rides', value: '201' });
+});
+
+describe('privacy', () => {
+  const zone = { ...DOOR, radiusM: 500, removed: false };
+  const privacy = { secret: 1, createdAt: 0, zones: [zone] };
+  const eastFrom = (metres) => {
+    const [ride] = spokes(1, { from: placeAlong(metres, { bearing: 0 }), metres: 3000 - metres });
+    return ride;
+  };
+
+  test('the figures and the camera do not tell how much the zone hides', async () => {
+    const [deep, shallow] = await Promise.all(
+      [-400, 400].map(async (metres) =>
+        (await film(subjectOf([eastFrom(metres)], { privacy }))).at(-1),
+      ),
+    );
+    expect(Math.abs(deep.figures[0].value - shallow.figures[0].value)).toBeLessThan(0.04);
+    expect(deep.shot.scale).toBeCloseTo(shallow.shot.scale, 1);
+    const everything = (await film(subjectOf([eastFrom(-400)], { privacy: null }))).at(-1);
+    expect(Number(everything.figures[0].value)).toBeCloseTo(3.4, 1);
+  });
+
+  test('there is no footage of a route wholly inside a zone', async () => {
+    expect(await prepareFootage(subjectOf([loop(600)], { privacy }))).toBeNull();
+  });
+
+  test('a photo in a zone or at a trimmed end is hidden, and one far away refused', async () => {
+    const subject = subjectOf([eastFrom(0)], { privacy });
+    const at = (metres, bearing = 0) => locatePhoto(subject, placeAlong(metres, { bearing }));
+    expect(await at(490)).toBe('hidden');
+    expect(await at(2990)).toBe('hidden');
+    expect(await at(1500, 90)).toBe('far');
+    expect(await at(1500)).toMatchObject({ workout: subject.workouts[0] });
+  });
+});

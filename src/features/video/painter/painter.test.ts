@@ -1,0 +1,82 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { PNG } from 'pngjs';
+import { expect, test, vi } from 'vitest';
+import { prepareFootage } from '@/core/video/footage';
+import { FRAMES, LAYOUTS, safeArea } from '@/core/video/layout';
+import { locatePhoto } from '@/core/video/photos';
+import { loop, subjectOf } from '../../../../test/outings';
+import { Brushes } from './brushes';
+import { drawCaptions } from './captions';
+import { Lettering } from './lettering';
+import { drawPolaroid } from './polaroids';
+
+vi.mock('react-native', () => ({}));
+vi.mock('@shopify/react-native-skia/lib/module/skia/types', async () =>
+  (await import('node:module')).createRequire(import.meta.url)(
+    '@shopify/react-native-skia/lib/commonjs/skia/types',
+  ),
+);
+
+const require = createRequire(import.meta.url);
+const { JsiSkApi } = require('@shopify/react-native-skia/lib/commonjs/skia/web');
+const skia = JsiSkApi(await require('canvaskit-wasm/bin/full/canvaskit')());
+const font = (name) =>
+  readFileSync(require.resolve(`@expo-google-fonts/archivo/${name}/Archivo_${name}.ttf`));
+const fonts = { poster: font('800ExtraBold_Italic'), label: font('600SemiBold') };
+
+const brushes = new Brushes(skia);
+const lettering = new Lettering({ skia }, brushes, fonts);
+const SCALE = 0.25;
+
+test.each(['story', 'post'])(
+  'in all 450 frames of a %s, no pixel of text or polaroid leaves the safe area',
+  async (format) => {
+    const ride = loop(1_200_000);
+    const subject = subjectOf([ride], { mode: 'slope' });
+    const placed = [];
+    for (const i of [100, 101, 900, 1500, 1900]) {
+      const photo = { lat: ride.points.lat[i], lon: ride.points.lon[i] };
+      placed.push({ ...(await locatePhoto(subject, photo)), photo });
+    }
+    const layout = LAYOUTS[format];
+    const { frameAt } = await (await prepareFootage(subject)).storyboard(layout, placed);
+    const words = {
+      title: 'ÅÇÉ Wide '.repeat(7),
+      credit: '© OpenStreetMap contributors '.repeat(4),
+    };
+    const image = brushes.decode(
+      skia.Data.fromBytes(PNG.sync.write(new PNG({ width: 4, height: 3 }))),
+    );
+
+    // The frames are laid over one another, so the ink's bounds are those of them all.
+    const [width, height] = [layout.width * SCALE, Math.ceil(layout.height * SCALE)];
+    const surface = skia.Surface.Make(width, height);
+    const canvas = surface.getCanvas();
+    canvas.clear(skia.Color('transparent'));
+    canvas.scale(SCALE, SCALE);
+    for (let index = 0; index < FRAMES; index++) {
+      const frame = frameAt(index);
+      for (const polaroid of frame.polaroids) drawPolaroid(canvas, brushes, polaroid, image);
+      drawCaptions({ canvas, brushes, lettering }, frame, words);
+      brushes.tidy();
+    }
+
+    const { data } = PNG.sync.read(Buffer.from(surface.makeImageSnapshot().encodeToBytes()));
+    const inked = [...Array(width * height).keys()].filter((i) => data[4 * i + 3] > 0);
+    const safe = safeArea(layout);
+    const outside = inked.filter((i) => {
+      const [x, y] = [(i % width) / SCALE, Math.floor(i / width) / SCALE];
+      return x >= safe.width || y < safe.y - 1 / SCALE || y >= safe.y + safe.height;
+    });
+    expect(inked.length).toBeGreaterThan(0.15 * width * height);
+    expect(outside).toEqual([]);
+  },
+);
+
+test('a title in a script that Archivo lacks is left to the system font', () => {
+  expect(
+    ['CÔTE DE ŁÓDŹ', 'ĐÈO HẢI VÂN', '1\u202f234'].every((text) => lettering.canSet(text)),
+  ).toBe(true);
+  expect(['朝のライド', 'УТРО', 'RIDE 🚴'].some((text) => lettering.canSet(text))).toBe(false);
+});

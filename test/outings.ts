@@ -1,0 +1,84 @@
+import { prepareWorkout } from '../src/core/analysis/prepare-workout';
+import { createColorScale } from '../src/core/heat/colors';
+import { createFormat } from '../src/core/library/format';
+import { resolveLibrary } from '../src/core/library/resolve-workouts';
+import { createPrivacy, withAutomaticZones } from '../src/core/privacy/zones';
+import { measureRoute } from '../src/core/route/measure-route';
+import { PointsBuilder } from '../src/core/route/points';
+import { placeAlong, recordingOf, routeOf, START } from './routes';
+
+// Histories with a known doorstep, for tests of privacy, videos and posters.
+
+export const DOOR = { lat: 46.5, lon: 8 };
+const DAY_MS = 86_400_000;
+
+export function seededRandom(seed) {
+  let state = seed * 7919 + 104_729;
+  return () => (state = (state * 48271) % 2147483647) / 2147483647;
+}
+
+/** Straight out from the door, each on a bearing and a day of its own. */
+export function spokes(count, { from = DOOR, metres = 2000, firstDay = 0 } = {}) {
+  return Array.from({ length: count }, (_, i) => {
+    const options = {
+      from,
+      bearing: (360 * i) / count,
+      start: START + (firstDay + i) * DAY_MS,
+      everyS: 5,
+      positionNoiseM: 4,
+      seed: i + 1,
+    };
+    return recordingOf(routeOf([{ metres, mps: 6 }], options));
+  });
+}
+
+/** A hilly circle that starts and ends at `from`. */
+export function loop(metres, { from = DOOR, day = 0, sport = 'cycling', name = null } = {}) {
+  const radius = metres / (2 * Math.PI);
+  const centre = placeAlong(radius, { from, bearing: 0 });
+  const steps = Math.min(2000, metres / 2);
+  const seconds = metres / (sport === 'cycling' ? 7 : 1.4);
+  const builder = new PointsBuilder();
+  for (let i = 0; i <= steps; i++) {
+    const turn = i / steps;
+    const { lat, lon } = placeAlong(radius, { from: centre, bearing: 180 + 360 * turn });
+    const altitude = 500 + (metres / 300) * (1 - Math.cos(4 * Math.PI * turn));
+    builder.add(START + day * DAY_MS + Math.round(turn * seconds * 1000), lat, lon, altitude);
+  }
+  return recordingOf(builder.build(), { sport, name });
+}
+
+/** These recordings as a video sees them, with the zones that the app would make. */
+export function subjectOf(recordings, { seed = 1, mode = 'plain', ...overrides } = {}) {
+  const prepared = recordings.map((recording) => ({
+    ...prepareWorkout(recording, { importedAt: START }),
+    points: recording.points,
+  }));
+  const byId = new Map(prepared.map((workout) => [workout.summary.id, workout]));
+  const summaries = prepared.map(({ summary }) => summary);
+  const { workouts } = resolveLibrary(summaries, new Map());
+  const random = seededRandom(seed);
+  return {
+    workouts,
+    privacy: withAutomaticZones(createPrivacy(random, START), workouts, random),
+    scale: createColorScale(workouts, { mode, palette: 'classic', colorBlindSlope: false }),
+    lineWidth: 2,
+    format: createFormat('km', 'en-GB'),
+    readTracks: async (ids) => new Map(ids.map((id) => [id, byId.get(id).track])),
+    readRoute: async ({ id, type }) => measureRoute(byId.get(id).points, type),
+    snapshotBasemap: async () => new Uint8Array(),
+    breathe: async () => {},
+    ...overrides,
+  };
+}
+
+/** The centre of the least-squares circle through points of a plane. */
+export function fitCircle(points) {
+  const mean = (of) => points.reduce((sum, point) => sum + of(point), 0) / points.length;
+  const [cx, cy] = [mean(({ x }) => x), mean(({ y }) => y)];
+  const moment = (p, q) => mean(({ x, y }) => (x - cx) ** p * (y - cy) ** q);
+  const [xx, xy, yy] = [moment(2, 0), moment(1, 1), moment(0, 2)];
+  const [u, v] = [(moment(3, 0) + moment(1, 2)) / 2, (moment(0, 3) + moment(2, 1)) / 2];
+  const determinant = xx * yy - xy * xy;
+  return { x: cx + (u * yy - v * xy) / determinant, y: cy + (v * xx - u * xy) / determinant };
+}
