@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import type { ColorScale } from '@/core/heat/colors';
-import { createPause } from '@/core/importing/interruption';
+import { interruptible } from '@/core/importing/interruption';
+import { createPause } from '@/core/time-slices';
 import type { Subject } from '@/core/video/subject';
 import { GROUND_PIXEL_RATIO } from '@/core/video/ground';
 import type { Workout } from '@/core/workout/workout';
@@ -40,7 +41,7 @@ export function useSubject(workouts: Workout[], scale: ColorScale, showEverythin
         readRoute: loadRoute,
         snapshotBasemap: (viewport) =>
           snapshotBasemap({ mapStyle, viewport, pixelRatio: GROUND_PIXEL_RATIO }),
-        breathe: createPause(signal, yieldToUi, SLICE_MS),
+        breathe: interruptible(createPause(yieldToUi, SLICE_MS), signal),
       };
     };
   }, [workouts, scale, showEverything, privacy, unsaved, mapStyle, lineWidth, format]);
