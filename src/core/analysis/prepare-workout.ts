@@ -1,11 +1,12 @@
 import { strToU8 } from 'fflate';
 import { buildTrack } from '../heat/build-track';
 import { cleanPoints } from '../route/clean';
-import { decodeRoute, encodeRoute, routeHash } from '../route/codec';
+import { roundAndEncode, routeHash } from '../route/codec';
 import type { Fixes } from '../route/fixes';
 import { hashBytes } from '../route/hash';
 import { measureFixes, measureRoute } from '../route/measure-route';
-import { allocatePoints } from '../route/points';
+import { allocatePoints, copyPoints } from '../route/points';
+import { runSteps } from '../run-steps';
 import type { Recording, RecordingFacts } from '../workout/recording';
 import type { Sport } from '../workout/sport';
 import type { PreparedWorkout } from '../workout/summary';
@@ -27,11 +28,7 @@ interface Options {
 
 /** Cleans, measures and encodes a recording. Throws `NotAWorkout` where it is none. */
 export function prepareWorkout(recording: Recording, options: Options): PreparedWorkout {
-  const steps = prepareInSteps(recording, options);
-  for (;;) {
-    const step = steps.next();
-    if (step.done) return step.value;
-  }
+  return runSteps(prepareInSteps(recording, options));
 }
 
 /** `prepareWorkout`, pausing between stages for a caller that shares its thread with the screen. */
@@ -40,15 +37,16 @@ export function* prepareInSteps(
   options: Options,
 ): Generator<void, PreparedWorkout> {
   const { points, ...recorded } = recording.indoor ? withoutPositions(recording) : recording;
-  const stored = points.length > 0 ? encodeRoute(points) : null;
-  yield;
   // Measured as stored, so that a later analysis finds the same figures.
-  const fixes = cleanPoints(stored ? decodeRoute(stored) : points);
+  const rounded = copyPoints(points);
+  const stored = points.length > 0 ? roundAndEncode(rounded) : null;
+  yield;
+  const fixes = cleanPoints(rounded);
   yield;
 
   const sport = options.type ?? recorded.sport ?? guessFrom(recorded, fixes);
   const type = sport ?? 'cycling';
-  const route = measureFixes(fixes, type);
+  const route = yield* measureFixes(fixes, type);
   const times = timesOf(recorded, points, route);
   const totals = totalsOf({ ...recorded, ...times }, route);
 
@@ -56,7 +54,7 @@ export function* prepareInSteps(
   const refusal = knownId === undefined && refusalOf(recorded, sport, totals);
   if (refusal) throw new NotAWorkout(refusal);
   yield;
-  const routeSummary = route && summariseRoute(route, type, totals.distanceM);
+  const routeSummary = route && (yield* summariseRoute(route, type, totals.distanceM));
   yield;
 
   return {

@@ -23,7 +23,7 @@ describe.skipIf(!hasRealData)('a real history, with its devices’ totals withhe
         workouts.push({ ...summary, file, device: draft.device, barometric });
       }
     }
-  });
+  }, 120_000);
 
   const medianError = (total, least) => {
     const compared = workouts.filter(

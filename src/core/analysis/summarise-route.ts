@@ -14,11 +14,18 @@ const QUANTILE_STEPS = 20;
 const SAMPLES_PER_STEP = 10;
 
 /** `distanceM` is the workout's total, which may be the device's. */
-export function summariseRoute(
+export function* summariseRoute(
   route: MeasuredRoute,
   sport: Sport,
   distanceM: number,
-): RouteSummary {
+): Generator<void, RouteSummary> {
+  const records = {
+    steepestClimb: steepestClimb(route, sport),
+    fastestDescent: fastestDescent(route, sport),
+  };
+  yield;
+  const efforts = bestEfforts(route, sport, distanceM);
+  yield;
   const last = route.length - 1;
   return {
     points: route.length,
@@ -29,9 +36,8 @@ export function summariseRoute(
     last: positionAt(route, last),
     altitudeRangeM: route.altitudeSpans.length > 0 ? rangeOf(route.altitudeM) : null,
     speedQuantilesMps: speedQuantiles(route),
-    steepestClimb: steepestClimb(route, sport),
-    fastestDescent: fastestDescent(route, sport),
-    bestEfforts: bestEfforts(route, sport, distanceM),
+    ...records,
+    bestEfforts: efforts,
     tiles: explorerTiles(route),
     thumbnail: thumbnail(route),
   };
@@ -41,7 +47,7 @@ export function summariseRoute(
 function rangeOf(values: Float32Array | Float64Array): [min: number, max: number] {
   let min = Infinity;
   let max = -Infinity;
-  for (let i = 0; i < values.length; i++) {
+  for (let i = 0, { length } = values; i < length; i++) {
     const value = values[i];
     if (value < min) min = value;
     if (value > max) max = value;

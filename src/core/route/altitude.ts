@@ -7,7 +7,7 @@ import {
 } from './altitude-faults';
 import type { Span } from './series';
 
-export const MAX_SLOPE_PCT = 30;
+const MAX_SLOPE_PCT = 30;
 const MIN_SLOPE_RUN_M = 20;
 /** With the point itself, a five-point average. */
 const MIN_REACH_POINTS = 2;
@@ -15,43 +15,55 @@ const MIN_REACH_POINTS = 2;
 const REACH_M_PER_NOISE_M = 25;
 const MAX_REACH_M = 80;
 
+/** Between two false steps, a stretch this short is part of the fault; a hole this short is filled. */
+const SHORTEST_SPAN_M = 50;
+
 /** Smoothed altitude and slope. Overwrites the false values in `heights.altitudeM`. */
-export function measureAltitude(heights: Heights, segments: Span[], maxGrade: number) {
+export function* measureAltitude(heights: Heights, segments: Span[], maxGrade: number) {
+  const { distanceM, length } = heights;
   forgetFalseAltitudes(heights);
   for (const segment of segments) bridgeDropouts(heights, segment);
   const noiseM = altitudeNoiseM(heights);
-  const spans = segments.flatMap((segment) => continuousSpans(heights, segment, noiseM, maxGrade));
-  const reachM = Math.min(MAX_REACH_M, REACH_M_PER_NOISE_M * noiseM);
+  const lengthM = ([from, to]: Span) => distanceM[to - 1] - distanceM[from];
+  const spans = segments.flatMap((segment) =>
+    continuousSpans(heights, segment, noiseM, maxGrade).filter(
+      (span) => lengthM(span) >= Math.min(SHORTEST_SPAN_M, lengthM(segment) / 2),
+    ),
+  );
+  yield;
 
-  const altitudeM = new Float32Array(heights.length).fill(NaN);
+  const reachM = Math.min(MAX_REACH_M, REACH_M_PER_NOISE_M * noiseM);
+  const altitudeM = new Float32Array(length).fill(NaN);
   const slopePct = altitudeM.slice();
   for (const span of spans) {
     smooth(heights, span, reachM, altitudeM);
-    measureSlope(
-      heights.distanceM,
-      altitudeM,
-      span,
-      Math.max(MIN_SLOPE_RUN_M / 2, reachM),
-      slopePct,
-    );
+    measureSlope(distanceM, altitudeM, span, Math.max(MIN_SLOPE_RUN_M / 2, reachM), slopePct);
+  }
+  for (let k = 0; k <= spans.length && spans.length > 0; k++) {
+    const [from, to] = [spans[k - 1]?.[1] ?? 0, spans[k]?.[0] ?? length];
+    if (from === to || lengthM([from, to]) > 2 * SHORTEST_SPAN_M) continue;
+    const beside = from > 0 ? from - 1 : to;
+    for (const column of [altitudeM, slopePct]) column.fill(column[beside], from, to);
   }
   return { altitudeM, slopePct, altitudeSpans: spans, altitudeNoiseM: noiseM };
 }
 
 function smooth(heights: Heights, [from, to]: Span, reachM: number, smoothed: Float32Array): void {
   const { distanceM, altitudeM } = heights;
-  const sumBefore = new Float64Array(to - from + 1);
-  for (let i = from; i < to; i++) sumBefore[i - from + 1] = sumBefore[i - from] + altitudeM[i];
-  let near = from;
-  let far = from;
+  let first = from;
+  let end = from;
+  let sum = 0;
   for (let i = from; i < to; i++) {
-    const here = distanceM[i];
-    while (distanceM[near] < here - reachM) near++;
-    while (far + 1 < to && distanceM[far + 1] <= here + reachM) far++;
-    const points = Math.min(MIN_REACH_POINTS, i - from, to - 1 - i);
-    const first = near < i - points ? near : i - points;
-    const end = (far > i + points ? far : i + points) + 1;
-    smoothed[i] = (sumBefore[end - from] - sumBefore[first - from]) / (end - first);
+    const nearM = distanceM[i] - reachM;
+    const farM = distanceM[i] + reachM;
+    // Fewer near either end, to stay centred on a slope.
+    const points =
+      i - from < MIN_REACH_POINTS || to - i <= MIN_REACH_POINTS
+        ? Math.min(i - from, to - 1 - i)
+        : MIN_REACH_POINTS;
+    while (end < to && (end <= i + points || distanceM[end] <= farM)) sum += altitudeM[end++];
+    while (first < i - points && distanceM[first] < nearM) sum -= altitudeM[first++];
+    smoothed[i] = sum / (end - first);
   }
 }
 
@@ -62,19 +74,23 @@ function measureSlope(
   reachM: number,
   slopePct: Float32Array,
 ): void {
-  const startM = distanceM[from];
-  const endM = distanceM[to - 1];
-  if (endM - startM < MIN_SLOPE_RUN_M) {
+  if (distanceM[to - 1] - distanceM[from] < MIN_SLOPE_RUN_M) {
     slopePct.fill(0, from, to);
     return;
   }
+  // Near either end the run slides inwards, and keeps its length.
+  const earliestM = distanceM[from] + reachM;
+  const latestM = distanceM[to - 1] - reachM;
   let first = from;
   let last = from;
   for (let i = from; i < to; i++) {
-    // Near either end the run slides inwards, and keeps its length.
-    const middle = Math.min(endM - reachM, Math.max(startM + reachM, distanceM[i]));
-    while (first < i && distanceM[first + 1] <= middle - reachM) first++;
-    while (last + 1 < to && distanceM[last] < middle + reachM) last++;
+    let middle = distanceM[i];
+    if (middle < earliestM) middle = earliestM;
+    if (middle > latestM) middle = latestM;
+    const nearM = middle - reachM;
+    const farM = middle + reachM;
+    while (first < i && distanceM[first + 1] <= nearM) first++;
+    while (last + 1 < to && distanceM[last] < farM) last++;
     const pct = (100 * (altitudeM[last] - altitudeM[first])) / (distanceM[last] - distanceM[first]);
     slopePct[i] = pct > MAX_SLOPE_PCT ? MAX_SLOPE_PCT : pct < -MAX_SLOPE_PCT ? -MAX_SLOPE_PCT : pct;
   }

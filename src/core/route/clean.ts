@@ -14,7 +14,7 @@ const LONGEST_STEP_MS = 12_000;
 const LONGEST_MENDED_MS = 60_000;
 const GAP_MS = 24 * 3600_000;
 
-/** Drops what the receiver got wrong and marks where the line breaks. The same for every sport. */
+/** Drops what the receiver got wrong and marks where the line breaks. Takes over the points' memory. */
 export function cleanPoints(points: Points): Fixes {
   const fixes = readFixes(points);
   for (const find of [findSpikes, findStalls, findJumps])

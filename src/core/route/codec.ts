@@ -1,6 +1,6 @@
 import { MAX_REPEATS, MAX_TOKEN_BYTES, readColumn, writeColumn } from './column-codec';
 import { hashBytes } from './hash';
-import { allocatePoints, type Points } from './points';
+import { allocatePoints, copyPoints, type Points } from './points';
 
 // A stored route, little-endian:
 //
@@ -22,15 +22,26 @@ const RESUMES = { scale: 1, steady: false };
 
 const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
+/** Room for the worst case is ten times the usual size, so one buffer serves all ordinary routes. */
+const SHARED_ROOM_BYTES = 2 ** 20;
+let sharedRoom: Uint8Array | undefined;
+
 /** Keeps milliseconds, millionths of a degree (11 cm), decimetres and centimetres a second. */
 export function encodeRoute(points: Points): Uint8Array {
+  return roundAndEncode(copyPoints(points));
+}
+
+/** Leaves the points as `decodeRoute` will return them. */
+export function roundAndEncode(points: Points): Uint8Array {
   const { length, resumes } = points;
-  const room = new Uint8Array(
-    AT.columns + (length * COLUMNS.length + resumes.length) * MAX_TOKEN_BYTES,
-  );
+  const mostBytes = AT.columns + (length * COLUMNS.length + resumes.length) * MAX_TOKEN_BYTES;
+  const room =
+    mostBytes > SHARED_ROOM_BYTES
+      ? new Uint8Array(mostBytes)
+      : (sharedRoom ??= new Uint8Array(SHARED_ROOM_BYTES));
   let offset = AT.columns;
   for (const column of COLUMNS) {
-    offset = writeColumn(points[column.name].subarray(0, length), column, room, offset);
+    offset = writeColumn(points[column.name], column, room, offset);
   }
   offset = writeColumn(Float64Array.from(resumes), RESUMES, room, offset);
 

@@ -22,7 +22,7 @@ export interface ColumnCoding {
 
 type Column = Float32Array | Float64Array;
 
-/** Returns the offset after the column. */
+/** Rounds `values` in place to what will be read back, and returns the offset after the column. */
 export function writeColumn(
   values: Column,
   { scale, steady }: ColumnCoding,
@@ -30,34 +30,44 @@ export function writeColumn(
   offset: number,
 ): number {
   const { length } = values;
+  const { floor } = Math;
   let previous = 0;
   let change = 0;
   let lastToken = REPEAT;
   let repeats = 0;
   for (let i = 0; i < length; i++) {
-    const steps = Math.floor(values[i] * scale + 0.5);
+    const value = values[i];
     let token = UNKNOWN;
-    if (steps < MAX_STEPS && steps > -MAX_STEPS) {
-      const difference = steps - previous - change;
-      token = (difference < 0 ? -2 * difference - 1 : 2 * difference) + FIRST_DIFFERENCE;
-      if (steady) change = steps - previous;
-      previous = steps;
+    // Only NaN differs from itself, and without a JIT this is much cheaper than a call.
+    if (value === value) {
+      const steps = floor(value * scale + 0.5);
+      if (steps < MAX_STEPS && steps > -MAX_STEPS) {
+        const difference = steps - previous - change;
+        token = (difference < 0 ? -2 * difference - 1 : 2 * difference) + FIRST_DIFFERENCE;
+        if (steady) change += difference;
+        previous = steps;
+        values[i] = steps / scale;
+      } else {
+        values[i] = NaN;
+      }
     }
 
-    repeats = token === lastToken && repeats < MAX_REPEATS ? repeats + 1 : 0;
-    lastToken = token;
-    if (repeats > 2) {
+    if (token !== lastToken || repeats === MAX_REPEATS) {
+      lastToken = token;
+      repeats = 0;
+    } else if (++repeats > 2) {
       bytes[offset - 1] = repeats;
+      continue;
     } else if (repeats === 2) {
       // The first repeat was written out in full. Take it back.
       do offset--;
       while (bytes[offset - 1] > 127);
       bytes[offset++] = REPEAT;
       bytes[offset++] = repeats;
-    } else {
-      for (; token > 127; token = Math.floor(token / 128)) bytes[offset++] = token | 128;
-      bytes[offset++] = token;
+      continue;
     }
+    for (; token > 127; token = floor(token / 128)) bytes[offset++] = token | 128;
+    bytes[offset++] = token;
   }
   return offset;
 }

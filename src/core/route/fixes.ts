@@ -19,16 +19,19 @@ export interface Fixes {
   stepM: Float64Array;
 }
 
-/** The points that have a time, a place and good enough accuracy, in an order that time allows. */
+/**
+ * The points that have a time, a place and good enough accuracy, in an order that time allows.
+ * Takes over the points' memory.
+ */
 export function readFixes(points: Points): Fixes {
   const { length } = points;
   const fixes: Fixes = {
     length,
-    time: points.time.slice(0, length),
-    lat: points.lat.slice(0, length),
-    lon: points.lon.slice(0, length),
-    altitudeM: points.altitudeM.slice(0, length),
-    deviceSpeedMps: points.speedMps.slice(0, length),
+    time: points.time,
+    lat: points.lat,
+    lon: points.lon,
+    altitudeM: points.altitudeM,
+    deviceSpeedMps: points.speedMps,
     link: new Uint8Array(length),
     stepM: new Float64Array(length),
   };

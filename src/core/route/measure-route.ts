@@ -1,21 +1,22 @@
+import { runSteps } from '../run-steps';
 import { LIMITS } from '../workout/limits';
 import type { Sport } from '../workout/sport';
 import { measureAltitude } from './altitude';
 import { cleanPoints } from './clean';
 import { LINK, type Fixes } from './fixes';
 import type { MeasuredRoute } from './measured-route';
-import type { Points } from './points';
+import { copyPoints, type Points } from './points';
 import { segmentsOf } from './series';
 import { measureDistance, measureMovingTime, measureSpeed } from './travel';
 import { dropVehicleTravel } from './vehicle';
 
 /** Null where cleaning leaves no line. */
 export function measureRoute(points: Points, sport: Sport): MeasuredRoute | null {
-  return measureFixes(cleanPoints(points), sport);
+  return runSteps(measureFixes(cleanPoints(copyPoints(points)), sport));
 }
 
 /** Takes over the fixes' memory. */
-export function measureFixes(fixes: Fixes, sport: Sport): MeasuredRoute | null {
+export function* measureFixes(fixes: Fixes, sport: Sport): Generator<void, MeasuredRoute | null> {
   dropVehicleTravel(fixes, sport);
   const { length, link, lon } = fixes;
   if (length < 2) return null;
@@ -29,6 +30,10 @@ export function measureFixes(fixes: Fixes, sport: Sport): MeasuredRoute | null {
   const segments = segmentsOf({ segmentStarts, length });
   const time = fixes.time.subarray(0, length);
   const distanceM = measureDistance(fixes, segments);
+  yield;
+  const movingS = measureMovingTime(fixes, distanceM);
+  const speedMps = measureSpeed(fixes, distanceM, segments);
+  yield;
   const heights = { length, time, distanceM, altitudeM: fixes.altitudeM };
   return {
     length,
@@ -37,9 +42,9 @@ export function measureFixes(fixes: Fixes, sport: Sport): MeasuredRoute | null {
     lon: lon.subarray(0, length),
     segmentStarts,
     distanceM,
-    movingS: measureMovingTime(fixes, distanceM),
-    speedMps: measureSpeed(fixes, distanceM, segments),
+    movingS,
+    speedMps,
     deviceSpeedMps: fixes.deviceSpeedMps.subarray(0, length),
-    ...measureAltitude(heights, segments, LIMITS[sport].grade),
+    ...(yield* measureAltitude(heights, segments, LIMITS[sport].grade)),
   };
 }

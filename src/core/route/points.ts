@@ -13,19 +13,27 @@ export interface Points {
 }
 
 export function allocatePoints(length: number): Points {
+  // One allocation, which costs more than filling it.
+  const buffer = new ArrayBuffer(36 * length);
   return {
     length,
-    time: new Float64Array(length),
-    lat: new Float64Array(length),
-    lon: new Float64Array(length),
-    altitudeM: new Float32Array(length),
-    speedMps: new Float32Array(length),
-    accuracyM: new Float32Array(length),
+    time: new Float64Array(buffer, 0, length),
+    lat: new Float64Array(buffer, 8 * length, length),
+    lon: new Float64Array(buffer, 16 * length, length),
+    altitudeM: new Float32Array(buffer, 24 * length, length),
+    speedMps: new Float32Array(buffer, 28 * length, length),
+    accuracyM: new Float32Array(buffer, 32 * length, length),
     resumes: [],
   };
 }
 
 const COLUMNS = ['time', 'lat', 'lon', 'altitudeM', 'speedMps', 'accuracyM'] as const;
+
+export function copyPoints(points: Points): Points {
+  const copy = allocatePoints(points.length);
+  for (const column of COLUMNS) copy[column].set(points[column].subarray(0, points.length));
+  return { ...copy, resumes: [...points.resumes] };
+}
 
 /** A view of `[from, to)` that shares the columns' memory. */
 export function slicePoints(points: Points, from: number, to: number): Points {

@@ -1,5 +1,8 @@
 /** Enough for a median that is good to a few percent. */
-const SAMPLES = 300;
+const SAMPLES = 160;
+
+/** Shared between calls, so `valueAt` must not ask for a quantile itself. */
+const values = new Float64Array(SAMPLES);
 
 export function sampledMedian(from: number, to: number, valueAt: (i: number) => number): number {
   return sampledQuantile(0.5, from, to, valueAt);
@@ -13,7 +16,6 @@ export function sampledQuantile(
   valueAt: (i: number) => number,
 ): number {
   const count = Math.max(0, Math.min(SAMPLES, to - from));
-  const values = new Float64Array(count);
   let known = 0;
   for (let k = 0; k < count; k++) {
     // In from both ends alike, so that a route and its reverse are judged the same.

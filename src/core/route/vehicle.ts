@@ -15,6 +15,7 @@ const WALKING_MPS = 0.5;
 export function dropVehicleTravel(fixes: Fixes, sport: Sport): void {
   const { mps, forMs, leftMps } = sport !== 'cycling' && isOnFoot(fixes) ? ON_FOOT : ON_A_BIKE;
   const { time, stepM, link, altitudeM, length } = fixes;
+  if (!passes(fixes, mps)) return;
   const linked = (i: number) => i > 0 && i < length && link[i] !== LINK.broken;
   const faster = (i: number, than: number) => linked(i) && stepSpeed(fixes, i) > than;
   // A fast train leaves only its pulling out and in: the rest was dropped as jumps.
@@ -50,6 +51,14 @@ export function dropVehicleTravel(fixes: Fixes, sport: Sport): void {
   if (dropped.length === 0) return;
   dropFixes(fixes, dropped);
   dropFixes(fixes, findStrays(fixes));
+}
+
+/** Most workouts never do, even for a step. */
+function passes({ stepM, time, length }: Fixes, mps: number): boolean {
+  for (let i = 1; i < length; i++) {
+    if (1000 * stepM[i] >= mps * (time[i] - time[i - 1])) return true;
+  }
+  return false;
 }
 
 /** A ride that was filed as a run is rarely slow, and must keep its line. */

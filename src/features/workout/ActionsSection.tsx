@@ -54,7 +54,7 @@ export function ActionsSection({ workout }: { workout: Workout }) {
         <Row
           icon={Download}
           label="Export as GPX"
-          detail="The whole route, privacy zones included"
+          detail="Every point, even inside privacy zones"
           onPress={() => exportGpx(workout)}
         />
       )}
