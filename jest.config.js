@@ -1,8 +1,29 @@
 const preset = require('jest-expo/ios/jest-preset');
 
-/** Published as ES modules or JSX only. */
-const UNCOMPILED = ['@maplibre', '@shopify', '@wuba', 'echarts', 'zrender', 'lucide-react-native'];
+/** Published as ES modules or JSX only. Metro compiles every package; Jest has to be told. */
+const UNCOMPILED = [
+  '@mapbox',
+  '@maplibre',
+  '@shopify',
+  '@wuba',
+  '@zip.js',
+  'delaunator',
+  'echarts',
+  'entities',
+  'htmlparser2',
+  'dom',
+  'lucide-react-native',
+  'pbf',
+  'robust-predicates',
+  'tinyqueue',
+  'zrender',
+];
 const [ignored, ...alsoIgnored] = preset.transformIgnorePatterns;
+const [, babelOptions] = preset.transform['\\.[jt]sx?$'];
+const babel = [
+  'babel-jest',
+  { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] },
+];
 
 // Screen tests under the iOS preset. Everything that renders nothing is tested by Vitest.
 module.exports = {
@@ -16,8 +37,9 @@ module.exports = {
     '^(expo-iap|expo-sqlite)$': '<rootDir>/fakes/$1',
   },
   transform: {
-    '\\.m?[jt]sx?$': preset.transform['\\.[jt]sx?$'],
-    '\\.(pmtiles|pbf)$': 'jest-expo/src/preset/assetFileTransformer.js',
+    '\\.[jt]sx?$': babel,
+    '\\.mjs$': babel,
+    '\\.(pmtiles|pbf|ttf)$': '<rootDir>/test/ios/asset-path.js',
   },
   transformIgnorePatterns: [
     ignored.replace('(?!(', `(?!(${UNCOMPILED.join('|')}|`),

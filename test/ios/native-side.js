@@ -5,6 +5,7 @@ globalThis.self ??= globalThis;
 
 Object.assign(globalThis.expo.modules, {
   PrivateStorage: { storageDirectory: () => 'file:///phone/Application%20Support/RouteHeatmap/' },
+  VideoEncoder: { start: jest.fn(), append: jest.fn(), finish: jest.fn(), cancel: jest.fn() },
 });
 
 /** A native module whose every function succeeds and returns nothing. */
@@ -16,6 +17,7 @@ function obligingModule() {
 for (const name of [
   'Camera',
   'GeoJSONSource',
+  'Images',
   'Location',
   'Log',
   'MapView',
@@ -28,6 +30,29 @@ for (const name of [
   NativeModules[`MLRN${name}Module`] = obligingModule();
 }
 NativeModules.MLRNLogModule.onLog.mockReturnValue({ remove() {} });
+
+NativeModules.MLRNStaticMapModule.createImage.mockImplementation(async () => {
+  const { PNG } = require('pngjs');
+  const blank = PNG.sync.write(new PNG({ width: 8, height: 8 }));
+  return `data:image/png;base64,${blank.toString('base64')}`;
+});
+
+// As in a release build, where each asset is a file in the app's bundle.
+jest.mock('expo-asset', () => {
+  const { Asset } = jest.requireActual('expo-asset');
+  Asset.prototype.downloadAsync = async function () {
+    const { File, Paths } = require('expo-file-system');
+    const file = new File(Paths.bundle, require('node:path').basename(this.uri));
+    if (!file.exists) file.write(new Uint8Array(require('node:fs').readFileSync(this.uri)));
+    return Object.assign(this, { localUri: file.uri, downloaded: true });
+  };
+  return { Asset };
+});
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `routeheatmap://${path}`,
+}));
 
 // MMKV keeps its values in memory under Jest, but imports Nitro all the same.
 jest.mock('react-native-nitro-modules', () => ({}));

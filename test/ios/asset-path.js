@@ -1,0 +1,2 @@
+// Under Jest, importing a bundled file gives its path.
+module.exports = { process: (_, path) => ({ code: `module.exports = ${JSON.stringify(path)};` }) };

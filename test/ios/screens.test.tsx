@@ -1,0 +1,128 @@
+// Every screen with the iOS files resolved: SQLite, Health, StoreKit, MapLibre and Skia adapters.
+import { fireEvent, screen } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Linking } from 'react-native';
+import { account } from '../../fakes/expo-iap/store-account';
+import { savedWorkoutOf } from '../../fakes/healthkit/from-recording';
+import { health, saveWorkout } from '../../fakes/healthkit/health-database';
+
+import { recordingOf, routeOf, START } from '../routes';
+import { changeAppState, eventually, launch, nativeViews, open, standInForSkia } from './app';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const DAY = 86_400_000;
+const HILL = [
+  { metres: 2000, mps: 8 },
+  { metres: 1000, mps: 3, pct: 10 },
+  { metres: 1500, mps: 14, pct: -6 },
+];
+const rides = Array.from({ length: 30 }, (_, i) =>
+  savedWorkoutOf(
+    recordingOf(routeOf(HILL, { start: START + i * DAY, everyS: 5, bearing: i * 12 })),
+  ),
+);
+
+const see = (text) => eventually(() => screen.getAllByText(text));
+const press = async (name, role = 'button') =>
+  fireEvent.press(await eventually(() => screen.getByRole(role, { name })));
+
+/** The start times in the file that the native map was last told to draw. */
+function drawnRoutes() {
+  const { data } = nativeViews('MLRNGeoJSONSource').find(({ id }) => id === 'heat');
+  const { features } = JSON.parse(new File(data).textSync());
+  return new Set(features.map(({ properties }) => properties.start));
+}
+
+const complaints = [];
+beforeAll(async () => {
+  await standInForSkia();
+  rides.forEach(saveWorkout);
+  jest.spyOn(console, 'error').mockImplementation((message, ...details) => {
+    // Imports and drawing finish in their own time, outside any act().
+    if (!String(message).includes('act(')) complaints.push([message, ...details]);
+  });
+});
+
+// The tests share one phone and run in order; each starts the screens afresh.
+beforeEach(launch);
+afterEach(() => expect(complaints.splice(0)).toEqual([]));
+
+test('Welcome explains a denial, and imports on coming back from Settings', async () => {
+  health.askForAccess = async () => 'denied';
+  await press('Connect Health');
+  await press('Open Settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+
+  changeAppState('background');
+  health.access = 'granted';
+  changeAppState('active');
+  await see('30 workouts added');
+});
+
+test('Map draws 25 routes over the bundled basemap, and all of them after the Paywall', async () => {
+  await eventually(() => expect(drawnRoutes().size).toBe(25));
+  const [{ mapStyle }] = nativeViews('MLRNMapView');
+  expect(mapStyle).toContain('"pmtiles://file:///mock/bundle/world.pmtiles"');
+  expect(mapStyle).not.toMatch(/https?:/);
+
+  await press('Slope, needs Pro', 'radio');
+  await see(/14,99 €/);
+  await press('Buy Pro');
+  await eventually(() => screen.getByRole('radio', { name: 'Slope', checked: true }));
+  await eventually(() => expect(drawnRoutes().size).toBe(30));
+});
+
+test('Workouts, Stats and Settings show the library', async () => {
+  await eventually(() => screen.getByRole('tab', { name: 'Map' }));
+  await press('Workouts', 'tab');
+  await see('May 2024');
+  await press('Stats', 'tab');
+  await see('Steepest climb');
+  await eventually(() => expect(nativeViews('RNSVGText')).not.toEqual([]));
+  await press('Settings', 'tab');
+  await see('Pro is active');
+  await see('Re-import from Health');
+});
+
+test('Detail has the advanced profile, and the basic one once Pro has lapsed', async () => {
+  await eventually(() => screen.getByRole('tab', { name: 'Map' }));
+  open(`/workout?id=${rides[0].uuid}`);
+  const cursor = await eventually(() => screen.getByLabelText('Position along the route'));
+  // The only role with which VoiceOver can move a slider.
+  expect(cursor.props.role ?? cursor.props.accessibilityRole).toBe('adjustable');
+
+  account.standing = 'expired';
+  changeAppState('background');
+  changeAppState('active');
+  await eventually(() => expect(screen.queryByLabelText('Position along the route')).toBeNull());
+  await see(/Elevation/);
+});
+
+test('Create Video feeds the native encoder, and fails with Retry in the background', async () => {
+  const encoder = globalThis.expo.modules.VideoEncoder;
+  await eventually(() => screen.getByRole('tab', { name: 'Map' }));
+  open(`/video?id=${rides[0].uuid}`);
+  await eventually(() => screen.getByLabelText(/^Preview of/));
+  await press(/^Render/);
+  await eventually(() => expect(encoder.append).toHaveBeenCalled());
+  changeAppState('background');
+  await eventually(() => expect(encoder.cancel).toHaveBeenCalled());
+  await see('Retry');
+  changeAppState('active');
+
+  expect(encoder.start).toHaveBeenCalledWith(expect.stringMatching(/^file:.*mp4$/), 1080, 1920, 30);
+  expect(encoder.append.mock.calls[0][0]).toHaveLength(1080 * 1920 * 4);
+});
+
+test('Privacy zones lists the doorstep, and Poster reaches the share sheet', async () => {
+  await eventually(() => expect(drawnRoutes().size).toBeGreaterThan(0));
+  open('/privacy');
+  await eventually(() => screen.getAllByRole('button', { name: /^Remove/ }));
+  open('/poster');
+  await eventually(() => screen.getByLabelText(/^Preview of/));
+  await press(/^Render/);
+  await eventually(() => expect(shareAsync).toHaveBeenCalled());
+  expect(shareAsync.mock.calls[0][0]).toMatch(/^file:.*\.png$/);
+});
