@@ -1,15 +1,13 @@
 import { create } from 'zustand';
 import { errorMessage } from '@/core/error-message';
-import type { Position } from '@/core/geo/position';
-import type { Viewport } from '@/core/heat/camera';
+import type { Camera, Viewport } from '@/core/heat/camera';
 import { coverageFor, covers, type Coverage } from '@/core/heat/coverage';
-import type { Scene } from '@/core/heat/heat-engine';
+import { heatRoutesOf } from '@/core/heat/heat-routes';
+import type { Scene } from '@/core/heat/scene';
 import { openHeat } from '@/platform/heat';
 import type { Heat } from '@/platform/heat/types';
+import { getFiltered } from './filters';
 import { useLibrary } from './library';
-
-/** The surroundings wait until the map has been left alone for this long. */
-const SURROUNDINGS_DELAY_MS = 700;
 
 interface Picture {
   url: string;
@@ -42,9 +40,8 @@ interface Session extends Heat {
 }
 
 let session: Session | null = null;
-let wanted: { scene: Scene; viewport: Viewport; withSurroundings: boolean } | null = null;
+let wanted: { scene: Scene; viewport: Viewport } | null = null;
 let wantedLatest: number | null = null;
-let surroundingsTimer: ReturnType<typeof setTimeout> | undefined;
 
 function currentSession(): Session {
   return (session ??= {
@@ -54,9 +51,19 @@ function currentSession(): Session {
   });
 }
 
-/** Starts the engine, which then loads beside the library. Returns the URL of an empty picture. */
-export function startHeat(): string {
+export function emptyPictureUrl(): string {
   return currentSession().emptyUrl;
+}
+
+/** Starts the engine beside the library, and has it read the tracks while the screen is built. */
+export function prepareHeat(): void {
+  currentSession();
+  const stop = useLibrary.subscribe(({ status }) => {
+    if (status !== 'ready') return;
+    stop();
+    const routes = heatRoutesOf(getFiltered().workouts);
+    void work('preload', ({ engine }) => engine.preload(routes));
+  });
 }
 
 /** Forgets every track and picture, and begins again. */
@@ -99,22 +106,19 @@ async function work(kind: string, job: (own: Session) => Promise<void>): Promise
 
 function catchUp(): Promise<void> {
   return work('heat', async (own) => {
-    clearTimeout(surroundingsTimer);
     if (!wanted) return;
-    const { scene, viewport, withSurroundings } = wanted;
+    const { scene, viewport } = wanted;
     const { picture } = useHeat.getState();
-    if (!isCurrent(picture, scene, viewport)) {
-      const coverage = coverageFor(viewport);
-      if (picture?.scene !== scene) void own.engine.show(scene);
-      const url = await own.engine.draw(coverage);
-      if (session !== own) return;
-      useHeat.setState({ picture: { url, scene, coverage }, surroundings: null });
-    }
-    if (withSurroundings) surroundingsTimer = setTimeout(drawSurroundings, SURROUNDINGS_DELAY_MS);
+    if (isCurrent(picture, scene, viewport)) return;
+    const coverage = coverageFor(viewport);
+    if (picture?.scene !== scene) void own.engine.show(scene);
+    const url = await own.engine.draw(coverage);
+    if (session !== own) return;
+    useHeat.setState({ picture: { url, scene, coverage }, surroundings: null });
   });
 }
 
-function drawSurroundings(): Promise<void> {
+export function drawSurroundings(): Promise<void> {
   return work('surroundings', async ({ engine }) => {
     const { picture, surroundings: drawn } = useHeat.getState();
     if (!picture || !wanted || drawn !== null) return;
@@ -136,7 +140,7 @@ export function wantLatest(stop: number | null): void {
 }
 
 /** Ids, in start order, of the routes on the road nearest a tap. */
-export async function routesAt(position: Position, zoom: number, stop: number): Promise<string[]> {
+export async function routesAt(tap: Camera, stop: number): Promise<string[]> {
   const { picture, failure } = useHeat.getState();
-  return picture && failure === null ? currentSession().engine.routesAt(position, zoom, stop) : [];
+  return picture && failure === null ? currentSession().engine.routesAt(tap, stop) : [];
 }

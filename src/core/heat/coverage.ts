@@ -16,13 +16,30 @@ export function coverageFor(viewport: Viewport): Coverage {
 }
 
 export function covers({ box, zoom }: Coverage, viewport: Viewport, slack = ZOOM_SLACK): boolean {
-  const [left, top, right, bottom] = viewBox(viewport);
-  const turns = Math.round((box[0] + box[2] - left - right) / 2);
+  return Math.abs(viewport.zoom - zoom) < slack && contains(box, viewBox(viewport));
+}
+
+/** Whole turns of the world that bring `other` to the box's side of the antimeridian. */
+export function turnsTo(box: Box, other: Box): number {
+  return Math.round((box[0] + box[2] - other[0] - other[2]) / 2);
+}
+
+export function contains(box: Box, other: Box): boolean {
+  const turns = turnsTo(box, other);
   return (
-    Math.abs(viewport.zoom - zoom) < slack &&
-    left + turns >= box[0] &&
-    right + turns <= box[2] &&
-    top >= box[1] &&
-    bottom <= box[3]
+    other[0] + turns >= box[0] &&
+    other[2] + turns <= box[2] &&
+    other[1] >= box[1] &&
+    other[3] <= box[3]
+  );
+}
+
+export function touches(box: Box, other: Box): boolean {
+  const turns = turnsTo(box, other);
+  return (
+    other[0] + turns <= box[2] &&
+    other[2] + turns >= box[0] &&
+    other[1] <= box[3] &&
+    other[3] >= box[1]
   );
 }

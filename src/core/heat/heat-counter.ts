@@ -11,7 +11,9 @@ import type { Box, TrackLine } from './track';
 
 /** With no more routes than this, each is drawn whole. */
 export const WHOLE_ROUTES = 50;
-const MIN_CELL_POINTS = 2;
+/** Cells are 2 points wide up to 1,000 routes, and 3 from 2,250: so long a history hides that. */
+const cellPoints = (routes: number) => Math.max(2, Math.min(3, Math.sqrt(routes / 250)));
+const DOT_POINTS = 3;
 /** From here a road's passes lie several points apart, and each is worth seeing. */
 const SEPARATE_ZOOM = 15;
 
@@ -38,7 +40,7 @@ export class HeatCounter {
 
   constructor(private readonly options: HeatOptions) {
     const { box, zoom, lineWidth, scale, routes } = options;
-    const grid = new Grid(box, pointsPerWorld(zoom) / Math.max(MIN_CELL_POINTS, lineWidth));
+    const grid = new Grid(box, pointsPerWorld(zoom) / Math.max(cellPoints(routes), lineWidth));
     const shared = { wholeRoutes: routes <= WHOLE_ROUTES, separate: zoom >= SEPARATE_ZOOM };
     this.grid = grid;
     this.wholeRoutes = shared.wholeRoutes;
@@ -62,7 +64,10 @@ export class HeatCounter {
         pieces.push(this.piece(part, level));
       });
     });
-    return pieces;
+    const dot = pieces.length > 0 && this.asDot(lines);
+    return dot
+      ? pieces.map((piece) => ({ ...piece, ...dot, width: Math.max(piece.width, DOT_POINTS) }))
+      : pieces;
   }
 
   private trace(lines: TrackLine[], sport: Sport): number[][] {
@@ -85,17 +90,18 @@ export class HeatCounter {
   private piece(line: Line, level: number): Piece {
     const { lineWidth, scale } = this.options;
     const { color, width } = this.strokes[level] ?? { color: NEUTRAL_COLOR, width: lineWidth };
-    const { x, y } = this.atLeastADot(line);
-    return { x, y, color, width, layer: scale.mode === 'plain' ? level : 0 };
+    return { x: line.x, y: line.y, color, width, layer: scale.mode === 'plain' ? level : 0 };
   }
 
-  /** Seen from far away a whole workout is smaller than a point, and would not be drawn at all. */
-  private atLeastADot(line: Line): Line {
-    const { x, y } = line;
-    const reach = 0.75 / pointsPerWorld(this.options.zoom);
-    for (let i = x.length - 1; i > 0; i--) {
-      if (Math.abs(x[i] - x[0]) > reach || Math.abs(y[i] - y[0]) > reach) return line;
+  /** From far away a whole workout is smaller than a line is wide, and would vanish. */
+  private asDot(lines: Line[]): Line | null {
+    const reach = DOT_POINTS / 2 / pointsPerWorld(this.options.zoom);
+    const [atX, atY] = [lines[0].x[0], lines[0].y[0]];
+    for (const { x, y } of lines) {
+      for (let i = 0; i < x.length; i++) {
+        if (Math.abs(x[i] - atX) > reach || Math.abs(y[i] - atY) > reach) return null;
+      }
     }
-    return { x: [x[0] - reach, x[0] + reach], y: [y[0], y[0]] };
+    return { x: [atX - reach, atX + reach], y: [atY, atY] };
   }
 }

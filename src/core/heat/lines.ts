@@ -27,8 +27,12 @@ export function outsideBox({ x, y }: Line, [left, top, right, bottom]: Box): Lin
 /** GeoJSON positions, with no more digits than this zoom can show. */
 export function coordinatesOf({ x, y }: Line, zoom: number): number[][] {
   const precision = 10 ** Math.ceil(zoom * Math.log10(2) + 1.5);
-  return x.map((_, i) => [
-    Math.round(longitudeOf(x[i]) * precision) / precision,
-    Math.round(latitudeOf(y[i]) * precision) / precision,
-  ]);
+  const coordinates = new Array<number[]>(x.length);
+  for (let i = 0; i < x.length; i++) {
+    coordinates[i] = [
+      Math.round(longitudeOf(x[i]) * precision) / precision,
+      Math.round(latitudeOf(y[i]) * precision) / precision,
+    ];
+  }
+  return coordinates;
 }

@@ -1,34 +1,46 @@
 import type { Piece } from './heat-counter';
 import { coordinatesOf } from './lines';
+import { stopOf } from './timeline';
+
+const collection = (features: string[]) =>
+  `{"type":"FeatureCollection","features":[${features.join(',')}]}`;
+
+export const EMPTY_PICTURE = collection([]);
 
 /** GeoJSON text, gathered a workout at a time so that no single step takes long. */
 export class Picture {
   private readonly layers: string[][] = [];
 
-  /** One feature per stroke, with the workout's timeline stop as its id. */
-  add(pieces: Piece[], workout: { start: number; stop: number }, zoom: number): void {
+  constructor(
+    private readonly routes: readonly { start: number }[],
+    private readonly zoom: number,
+  ) {}
+
+  /** One feature per colour, with the workout's stop on the timeline as its id. */
+  add({ start }: { start: number }, pieces: Piece[]): void {
     const byColor = new Map<string, Piece[]>();
     for (const piece of pieces) {
       const alike = byColor.get(piece.color);
       if (alike) alike.push(piece);
       else byColor.set(piece.color, [piece]);
     }
-    for (const alike of byColor.values()) {
+    const id = stopOf(this.routes, start);
+    byColor.forEach((alike) => {
       const { layer, color, width } = alike[0];
-      const coordinates = alike.map((piece) => coordinatesOf(piece, zoom));
+      const coordinates = alike.map((piece) => coordinatesOf(piece, this.zoom));
       (this.layers[layer] ??= []).push(
         JSON.stringify({
           type: 'Feature',
-          id: workout.stop,
-          properties: { start: workout.start, step: layer, color, width },
+          id,
+          properties: { start, step: layer, color, width },
           geometry: { type: 'MultiLineString', coordinates },
         }),
       );
-    }
+    });
   }
 
   /** MapLibre draws a layer's features in their order, so the hotter steps come last. */
   toText(): string {
-    return `{"type":"FeatureCollection","features":[${this.layers.flat().join(',')}]}`;
+    return collection(this.layers.flat());
   }
 }

@@ -1,7 +1,9 @@
 import type { ColorMode } from '../library/preferences';
 import type { Store } from '../library/store';
 import type { Hide } from '../privacy/hide';
+import { createSerialQueue } from '../serial-queue';
 import type { Sport } from '../workout/sport';
+import { turnsTo } from './coverage';
 import { decodeTrack, type Box, type TrackLine } from './track';
 
 /** What drawing needs to know of a workout besides its track. */
@@ -26,29 +28,28 @@ export interface Sight {
   hide: Hide | null;
 }
 
-/** Whole turns of the world that bring a route to the box's side of the antimeridian. */
-const turnsTo = (box: Box, own: Box) => Math.round((box[0] + box[2] - own[0] - own[2]) / 2);
-
-export function touches(box: Box, own: Box): boolean {
-  const turns = turnsTo(box, own);
-  return (
-    own[0] + turns <= box[2] && own[2] + turns >= box[0] && own[1] <= box[3] && own[3] >= box[1]
-  );
-}
-
 /** Keeps the tracks that have been looked at, as stored. */
 export class TrackShelf {
   private readonly tracks = new Map<string, { revision: number; bytes: Uint8Array | undefined }>();
+  private readonly inTurn = createSerialQueue();
 
   constructor(private readonly source: TrackSource) {}
 
-  async load(routes: HeatRoute[]): Promise<void> {
-    const missing = routes.filter(({ id, revision }) => this.tracks.get(id)?.revision !== revision);
-    for (let from = 0; from < missing.length; from += this.source.readBatch) {
-      const batch = missing.slice(from, from + this.source.readBatch);
-      const read = await this.source.readTracks(batch.map(({ id }) => id));
-      for (const { id, revision } of batch) this.tracks.set(id, { revision, bytes: read.get(id) });
-    }
+  /** One load at a time, so that no track is read twice. */
+  load(routes: Pick<HeatRoute, 'id' | 'revision'>[], pause: () => Promise<void>): Promise<void> {
+    const { readBatch, readTracks } = this.source;
+    return this.inTurn(async () => {
+      const missing = routes.filter(
+        ({ id, revision }) => this.tracks.get(id)?.revision !== revision,
+      );
+      for (let from = 0; from < missing.length; from += readBatch) {
+        await pause();
+        const batch = missing.slice(from, from + readBatch);
+        const read = await readTracks(batch.map(({ id }) => id));
+        for (const { id, revision } of batch)
+          this.tracks.set(id, { revision, bytes: read.get(id) });
+      }
+    });
   }
 
   /** The lines of a loaded route that are in sight. A damaged track has none. */

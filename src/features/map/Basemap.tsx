@@ -26,7 +26,7 @@ export type CameraTarget = (Camera | { bounds: Bounds; maxZoom?: number }) & {
   request?: number;
 };
 
-type Shared = 'label' | 'sources' | 'markers' | 'interactive' | 'busy' | 'onPress';
+type Shared = 'label' | 'sources' | 'markers' | 'interactive' | 'busy' | 'onPress' | 'onDrawn';
 
 interface Props extends Pick<MapViewProps, Shared> {
   /** The map goes here whenever the value changes. */

@@ -25,7 +25,7 @@ interface Props {
 export function HeatMap({ active, camera, insets }: Props) {
   const routes = useMapRoutes();
   const scene = useScene();
-  const { sources, busy } = useHeatSources(scene, active);
+  const heat = useHeatSources(scene, active);
   const markers = useRecordPins(scene);
   const [tapped, setTapped] = useState<Set<string> | null>(null);
 
@@ -33,7 +33,7 @@ export function HeatMap({ active, camera, insets }: Props) {
     const { viewport, stop } = useMap.getState();
     if (!viewport) return;
     try {
-      const ids = await routesAt(position, viewport.zoom, stop);
+      const ids = await routesAt({ ...position, zoom: viewport.zoom }, stop);
       const only = ids.length === 1 && routes.find(({ id }) => id === ids[0]);
       if (only) openWorkout(only);
       else if (ids.length > 1) setTapped(new Set(ids));
@@ -52,9 +52,8 @@ export function HeatMap({ active, camera, insets }: Props) {
           label="Heatmap"
           target={camera.target}
           insets={insets}
-          sources={sources}
+          {...heat}
           markers={markers}
-          busy={busy}
           onPress={press}
           onViewportSettled={camera.onViewportSettled}
           style={StyleSheet.absoluteFill}

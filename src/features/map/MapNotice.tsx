@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { boxOf, viewBox } from '@/core/heat/camera';
-import { touches } from '@/core/heat/track-shelf';
+import { touches } from '@/core/heat/coverage';
 import { clearFilters, useFilteredWorkouts } from '@/state/filters';
 import { useImport } from '@/state/importing';
 import { useLibrary } from '@/state/library';

@@ -1,18 +1,28 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { achievementFeatures, visitedFeatures } from '@/core/heat/explorer';
 import { WHOLE_ROUTES } from '@/core/heat/heat-counter';
-import type { Scene } from '@/core/heat/heat-engine';
+import type { Scene } from '@/core/heat/scene';
 import { stopsAfter } from '@/core/heat/timeline';
 import { NOTHING } from '@/platform/map-view/overlay';
 import type { MapSource } from '@/platform/map-view/types';
 import { useImport } from '@/state/importing';
 import { useMap } from '@/state/map';
-import { isCurrent, startHeat, useHeat, wantHeat, wantLatest } from '@/state/map-heat';
+import {
+  drawSurroundings,
+  isCurrent,
+  emptyPictureUrl,
+  useHeat,
+  wantHeat,
+  wantLatest,
+} from '@/state/map-heat';
 import { ACHIEVEMENT_LAYERS, heatLayer, VISITED_LAYERS } from './layers';
 import { useExplorer } from './useExplorer';
 
 /** Round ends and corners are costly to draw, and on a thinner line nobody sees them. */
 const ROUNDED_FROM_WIDTH = 3;
+
+/** The surroundings wait until the heat is on screen and the map has been left alone this long. */
+const SURROUNDINGS_DELAY_MS = 600;
 
 /** Keeps the heat up to date with the scene and the camera, and gives it to the map. */
 export function useHeatSources(scene: Scene | null, active: boolean) {
@@ -22,10 +32,18 @@ export function useHeatSources(scene: Scene | null, active: boolean) {
   const explorer = useExplorer();
 
   useEffect(() => {
-    const withSurroundings = !importing;
-    wantHeat(active && scene && viewport ? { scene, viewport, withSurroundings } : null);
+    wantHeat(active && scene && viewport ? { scene, viewport } : null);
     return () => wantHeat(null);
-  }, [active, scene, viewport, importing]);
+  }, [active, scene, viewport]);
+
+  const busy = !scene || !viewport || !isCurrent(picture, scene, viewport);
+  const [drawnPicture, setDrawnPicture] = useState(picture);
+  const atRest = active && !busy && !importing && picture === drawnPicture;
+  useEffect(() => {
+    if (!atRest) return;
+    const timer = setTimeout(drawSurroundings, SURROUNDINGS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [atRest, viewport]);
 
   const latestStop = motion === 'still' ? null : stop;
   useEffect(() => wantLatest(latestStop), [latestStop]);
@@ -39,7 +57,7 @@ export function useHeatSources(scene: Scene | null, active: boolean) {
     [exploration],
   );
 
-  const empty = startHeat();
+  const empty = emptyPictureUrl();
   const drawn = picture?.scene;
   const rounded =
     !drawn || drawn.lineWidth >= ROUNDED_FROM_WIDTH || drawn.routes.length <= WHOLE_ROUTES;
@@ -55,5 +73,5 @@ export function useHeatSources(scene: Scene | null, active: boolean) {
     { id: 'heat', data: picture?.url ?? empty, layers: [heatLayer('heat', rounded)], hiddenIds },
     { id: 'latest', data: latestData, layers: [heatLayer('latest', false)] },
   ];
-  return { sources, busy: !scene || !viewport || !isCurrent(picture, scene, viewport) };
+  return { sources, busy, onDrawn: () => setDrawnPicture(picture) };
 }

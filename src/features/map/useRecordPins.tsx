@@ -1,7 +1,7 @@
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useMemo } from 'react';
-import type { Scene } from '@/core/heat/heat-engine';
+import type { Scene } from '@/core/heat/scene';
 import { countShown } from '@/core/heat/timeline';
 import { quantityText } from '@/core/library/format';
 import { activeZones, zoneAround } from '@/core/privacy/zones';

@@ -7,7 +7,7 @@ expose(
   new HeatEngine({
     readTracks: async (ids) => (await openStore()).readTracks(ids),
     readBatch: Infinity,
-    pause: yieldToUi,
+    yieldToUi,
     publish: (text) => URL.createObjectURL(new Blob([text], { type: 'application/json' })),
     withdraw: (url) => URL.revokeObjectURL(url),
   }),

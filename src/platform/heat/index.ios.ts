@@ -1,6 +1,6 @@
 import { Directory, File } from 'expo-file-system';
 import { HeatEngine } from '@/core/heat/heat-engine';
-import { Picture } from '@/core/heat/picture';
+import { EMPTY_PICTURE } from '@/core/heat/picture';
 import { storageDirectory } from '../../../modules/route-heatmap';
 import { yieldToUi } from '../background';
 import { openStore } from '../storage';
@@ -26,11 +26,11 @@ export const openHeat: OpenHeat = () => {
     engine: new HeatEngine({
       readTracks: async (ids) => (await openStore()).readTracks(ids),
       readBatch: 300,
-      pause: yieldToUi,
+      yieldToUi,
       publish,
       withdraw: (url) => new File(url).delete(),
     }),
-    emptyUrl: publish(new Picture().toText()),
+    emptyUrl: publish(EMPTY_PICTURE),
     close: removeFolder,
   };
 };

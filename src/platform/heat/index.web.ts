@@ -1,6 +1,6 @@
 import { wrap } from 'comlink';
 import type { HeatEngine } from '@/core/heat/heat-engine';
-import { Picture } from '@/core/heat/picture';
+import { EMPTY_PICTURE } from '@/core/heat/picture';
 import type { OpenHeat } from './types';
 
 export const openHeat: OpenHeat = (onDeath) => {
@@ -11,7 +11,7 @@ export const openHeat: OpenHeat = (onDeath) => {
   };
   return {
     engine: wrap<HeatEngine>(worker),
-    emptyUrl: `data:application/json,${encodeURIComponent(new Picture().toText())}`,
+    emptyUrl: `data:application/json,${encodeURIComponent(EMPTY_PICTURE)}`,
     close: () => worker.terminate(),
   };
 };

@@ -3,7 +3,7 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import { MAX_ZOOM, type Camera } from '@/core/heat/camera';
 import { registerProtocols } from '../basemap/protocols.web';
 
-setWorkerUrl(`${process.env.EXPO_BASE_URL ?? ''}/maplibre-gl-worker.mjs`);
+setWorkerUrl(`${process.env.EXPO_BASE_URL ?? ''}/map-worker.mjs`);
 registerProtocols(addProtocol);
 
 /** A flat, north-up map. Throws where the browser has no WebGL. */

@@ -48,6 +48,7 @@ export function MapView(props: MapViewProps) {
       doubleTapZoom={interactive}
       doubleTapHoldZoom={interactive}
       onDidFinishLoadingStyle={() => setStylesLoaded((count) => count + 1)}
+      onDidFinishRenderingFrameFully={props.onDrawn}
       onDidFailLoadingMap={() => props.onFailure('The map could not be loaded.')}
       onPress={({ nativeEvent: { lngLat } }) => onPress?.({ lon: lngLat[0], lat: lngLat[1] })}
       onRegionDidChange={({ nativeEvent: { center, zoom } }) => {
@@ -115,6 +116,9 @@ function Source({
     </GeoJSONSource>
   );
 }
+
+/** The native map has nothing to start ahead of time. */
+export function prepareMapView(): void {}
 
 export const snapshotBasemap: SnapshotBasemap = async ({ mapStyle, viewport }) => {
   const { lat, lon, zoom, width, height } = viewport;

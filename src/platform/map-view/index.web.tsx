@@ -7,6 +7,9 @@ import { PlacedMarker } from './PlacedMarker.web';
 import { syncSources } from './sync-sources.web';
 import type { MapSource, MapViewProps, SnapshotBasemap } from './types';
 
+/** Starts MapLibre's worker before there is a map. */
+export { prewarm as prepareMapView } from 'maplibre-gl';
+
 const NO_WEBGL =
   'The map needs WebGL, which this browser has turned off or lacks. Turn on graphics acceleration in its settings, or use another browser.';
 const CONTEXT_LOST = 'The browser took the map’s graphics memory away.';
@@ -22,6 +25,10 @@ export function MapView(props: MapViewProps) {
 
   const fail = useEffectEvent((message: string) => props.onFailure(message));
   const press = useEffectEvent((lat: number, lon: number) => props.onPress?.({ lat, lon }));
+  const rest = useEffectEvent(() => {
+    setDrawing(false);
+    props.onDrawn?.();
+  });
   const settle = useEffectEvent((created: GlMap) => {
     const { lat, lng } = created.getCenter();
     lastCamera.current = { lat, lon: lng, zoom: created.getZoom() };
@@ -52,7 +59,7 @@ export function MapView(props: MapViewProps) {
     created.once('style.load', () => setMap(created));
     created.on('movestart', () => setDrawing(true));
     created.on('moveend', () => settle(created));
-    created.on('idle', () => setDrawing(false));
+    created.on('idle', () => rest());
     created.on('webglcontextlost', () => fail(CONTEXT_LOST));
     created.on('click', ({ lngLat, originalEvent }) => {
       if (originalEvent.target === created.getCanvas()) press(lngLat.lat, lngLat.lng);

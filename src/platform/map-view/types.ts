@@ -51,6 +51,8 @@ export interface MapViewProps {
   busy?: boolean;
   onPress?(position: Position): void;
   onCameraSettled?(camera: Camera): void;
+  /** The map has come to rest with everything loaded. */
+  onDrawn?(): void;
   onFailure(message: string): void;
 }
 

@@ -1,0 +1,76 @@
+import { createHide, type Hide } from '../privacy/hide';
+import type { Privacy } from '../privacy/zones';
+import type { ColorScale } from './colors';
+import { touches, type Coverage } from './coverage';
+import { HeatCounter, type Piece } from './heat-counter';
+import { Picture } from './picture';
+import type { TrackLine } from './track';
+import type { HeatRoute, TrackShelf } from './track-shelf';
+
+/** Everything but the view that decides the picture. */
+export interface Scene {
+  /** In start order. */
+  routes: HeatRoute[];
+  scale: ColorScale;
+  lineWidth: number;
+  /** Null shows everything. */
+  privacy: Privacy | null;
+}
+
+/** Among more routes than this, a coarser line does not show, and takes half the time. */
+const CROWDED_ROUTES = 1000;
+
+const never = () => false;
+
+/** Walks a scene's routes, pausing often enough for the screen to stay responsive. */
+export class SceneReader {
+  private readonly hide: Hide | null;
+
+  constructor(
+    readonly scene: Scene,
+    private readonly shelf: TrackShelf,
+    private readonly pause: () => Promise<void>,
+  ) {
+    this.hide = scene.privacy && createHide(scene.privacy);
+  }
+
+  async each<Item>(items: Item[], work: (item: Item) => void, stopped = never): Promise<void> {
+    for (let i = 0; i < items.length && !stopped(); i++) {
+      if (i % 4 === 0) await this.pause();
+      work(items[i]);
+    }
+  }
+
+  /** Gives the lines of each of these routes that reaches the box. */
+  async read(
+    routes: HeatRoute[],
+    { box, zoom }: Coverage,
+    onLines: (route: HeatRoute, lines: TrackLine[]) => void,
+    stopped = never,
+  ): Promise<void> {
+    const inBox = routes.filter((route) => touches(box, route.box));
+    await this.shelf.load(inBox, this.pause);
+    const detail = inBox.length > CROWDED_ROUTES ? zoom - 0.75 : zoom;
+    const sight = { box, zoom: detail, mode: this.scene.scale.mode, hide: this.hide };
+    await this.each(inBox, (route) => onLines(route, this.shelf.lines(route, sight)), stopped);
+  }
+
+  /** Gives the pieces of each route that changes the heat in the box. */
+  count(
+    coverage: Coverage,
+    onPieces: (route: HeatRoute, pieces: Piece[]) => void,
+    stopped = never,
+  ): Promise<void> {
+    const { routes, scale, lineWidth } = this.scene;
+    const counter = new HeatCounter({ ...coverage, lineWidth, scale, routes: routes.length });
+    const add = (route: HeatRoute, lines: TrackLine[]) => {
+      const pieces = counter.add(lines, route.sport);
+      if (pieces.length > 0) onPieces(route, pieces);
+    };
+    return this.read(routes, coverage, add, stopped);
+  }
+
+  newPicture(zoom: number): Picture {
+    return new Picture(this.scene.routes, zoom);
+  }
+}

@@ -1,0 +1,57 @@
+import type { Viewport } from './camera';
+import { contains, coverageFor, covers, type Coverage } from './coverage';
+import type { Piece } from './heat-counter';
+import { outsideBox } from './lines';
+import type { Picture } from './picture';
+import type { SceneReader } from './scene';
+import type { Box } from './track';
+import type { HeatRoute } from './track-shelf';
+
+/** Each ring is counted this many zoom levels further out than the one inside it. */
+const COARSER = 4;
+
+interface Ring extends Coverage {
+  routes: [HeatRoute, Piece[]][];
+}
+
+/** Ever coarser heat around the view, out to the whole history, so that a fling has a picture. */
+export class Surroundings {
+  private rings: Ring[] = [];
+
+  constructor(private readonly reader: SceneReader) {}
+
+  /** Everything outside `inner`. Null if it was stopped. */
+  async draw(viewport: Viewport, inner: Box, stopped: () => boolean): Promise<Picture | null> {
+    const { reader } = this;
+    const picture = reader.newPicture(viewport.zoom);
+    const rings: Ring[] = [];
+    let hole = inner;
+    let { zoom } = viewport;
+
+    // At zoom -4 the world is 32 points wide, and inside any view.
+    while (zoom > -COARSER && !reader.scene.routes.every(({ box }) => contains(hole, box))) {
+      zoom -= COARSER;
+      const ring = await this.ringFor({ ...viewport, zoom }, stopped);
+      const addOutside = ([route, pieces]: Ring['routes'][number]) =>
+        picture.add(
+          route,
+          pieces.flatMap((piece) => outsideBox(piece, hole).map((part) => ({ ...piece, ...part }))),
+        );
+      await reader.each(ring.routes, addOutside, stopped);
+      if (stopped()) return null;
+      rings.push(ring);
+      hole = ring.box;
+    }
+    this.rings = rings;
+    return picture;
+  }
+
+  private async ringFor(viewport: Viewport, stopped: () => boolean): Promise<Ring> {
+    const known = this.rings.find((ring) => covers(ring, viewport, 1));
+    if (known) return known;
+    const coverage = coverageFor(viewport);
+    const routes: Ring['routes'] = [];
+    await this.reader.count(coverage, (route, pieces) => routes.push([route, pieces]), stopped);
+    return { ...coverage, routes };
+  }
+}

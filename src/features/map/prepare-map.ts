@@ -1,0 +1,8 @@
+import { prepareMapView } from '@/platform/map-view';
+import { prepareHeat } from '@/state/map-heat';
+
+/** Call it at launch, before the library opens: the map's slow parts then start beside it. */
+export function prepareMap(): void {
+  prepareMapView();
+  prepareHeat();
+}
