@@ -6,7 +6,7 @@ import { createPause } from '@/core/time-slices';
 import { yieldToUi } from '../background';
 import type { StartRunner } from './types';
 
-const SLICE_MS = 20;
+const SLICE_MS = 14;
 
 export const startRunner: StartRunner = (stop) => {
   const pause = interruptible(createPause(yieldToUi, SLICE_MS), stop);

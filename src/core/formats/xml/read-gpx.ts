@@ -2,7 +2,7 @@ import type { Content } from '../content';
 import { cleanName, known, NO_TOTALS, type Reading } from '../draft';
 import { checkActivityCount, plannedRoute, Refusal, unreadable } from '../refusal';
 import { isTrainerApp, sportNamed, stravaSport } from '../sport-names';
-import { readNumber } from '../values';
+import { readNumber, readTimestamp } from '../values';
 import { readTrackXml } from './read-track-xml';
 import { TrackBuilder } from './track-builder';
 
@@ -26,6 +26,7 @@ export async function readGpx(content: Content): Promise<Reading> {
   const reading: Reading = [];
   let creator = '';
   let title = '';
+  let fileTime = NaN;
   let hasPlan = false;
   let track: ReturnType<typeof newTrack> | null = null;
 
@@ -35,10 +36,12 @@ export async function readGpx(content: Content): Promise<Reading> {
     const name = cleanName(track.name) ?? cleanName(title);
     track = null;
     if (builder.isPlan) hasPlan = true;
-    if (builder.isPlan || !builder.start) return;
+    // A workout with no route has only its totals and the file's time.
+    const start = builder.start || (device.durationS ? fileTime : NaN);
+    const end = builder.end || start + (device.durationS ?? 0) * 1000;
+    if (builder.isPlan || !start) return;
     const label = /strava/i.test(creator) ? stravaSport(type) : sportNamed(type);
     const indoor = label.indoor || isTrainerApp(creator) || isTrainerApp(name ?? '');
-    const { start, end } = builder;
     const points = builder.points.build();
     reading.push({ ...label, indoor, name, start, end, device, partial, points });
     checkActivityCount(reading.length);
@@ -57,6 +60,7 @@ export async function readGpx(content: Content): Promise<Reading> {
       const total = parent === 'TrackStatsExtension' && TOTALS.get(name);
       if (total) (track ??= newTrack()).device[total] = known(readNumber(text));
       else if (name === 'trk') endTrack(false);
+      else if (name === 'time' && parent === 'metadata') fileTime = readTimestamp(text);
       else if (parent === 'trk' && (name === 'name' || name === 'type')) {
         (track ??= newTrack())[name] = text;
       } else if (name === 'name' && (parent === 'metadata' || parent === 'gpx')) title = text;

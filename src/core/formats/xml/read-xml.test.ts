@@ -3,6 +3,7 @@ import { gzipSync, strToU8 } from 'fflate';
 import { expect, test } from 'vitest';
 import { writeTcx } from '../../../../test/activity-files';
 import { gpxOn, inspect, rideOn } from '../../../../test/imports';
+import { allocatePoints } from '../../route/points';
 import { writeGpx } from '../writers/write-gpx';
 import { readGpx } from './read-gpx';
 
@@ -81,6 +82,11 @@ test('points of a known shape are read as the parser alone would read them', asy
     }),
     { seed: 3, numRuns: 60 },
   );
+});
+
+test('reads back a workout that has no route', async () => {
+  const xml = writeGpx({ ...rideOn(0, { device }), points: allocatePoints(0) });
+  expect(await figuresOf(xml)).toMatchObject([{ ...device, start: '2024-05-04T07:00:00.000Z' }]);
 });
 
 test('a missing or empty elevation is unknown, and a point with no position is left out', async () => {
