@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { ACTIVITIES, type Activity } from '@/core/workout/sport';
+import { haptic } from '@/platform/haptics';
 import { toggleActivity } from '@/state/filters';
 import { usePreferences } from '@/state/preferences';
 import { SPORT_ICONS } from '@/ui/sport-icons';
@@ -26,7 +27,10 @@ export function ActivityChips() {
             key={activity}
             role="checkbox"
             aria-checked={chosen}
-            onPress={() => toggleActivity(activity)}
+            onPress={() => {
+              haptic('selection');
+              toggleActivity(activity);
+            }}
             style={styles.chip}
           >
             {chosen && <View style={[styles.block, { backgroundColor: colors.rule }]} />}

@@ -1,5 +1,6 @@
 import FunnelX from 'lucide-react-native/icons/funnel-x';
 import Route from 'lucide-react-native/icons/route';
+import { ImportButtons } from '@/features/importing/ImportButtons';
 import { clearFilters } from '@/state/filters';
 import { useLibrary } from '@/state/library';
 import { Button } from '@/ui/Button';
@@ -12,7 +13,9 @@ export function NoWorkouts() {
     <EmptyState
       icon={Route}
       message="No workouts with routes yet. Record an outdoor activity and it will appear here."
-    ></EmptyState>
+    >
+      <ImportButtons />
+    </EmptyState>
   ) : (
     <EmptyState icon={FunnelX} message="No workouts match these filters.">
       <Button kind="secondary" label="Clear filters" onPress={clearFilters} />

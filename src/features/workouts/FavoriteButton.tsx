@@ -1,5 +1,6 @@
 import Heart from 'lucide-react-native/icons/heart';
 import type { Workout } from '@/core/workout/workout';
+import { haptic } from '@/platform/haptics';
 import { editWorkout } from '@/state/library';
 import { IconButton } from '@/ui/IconButton';
 
@@ -13,7 +14,10 @@ export function FavoriteButton({ workout }: { workout: Workout }) {
       aria-checked={favorite}
       filled={favorite}
       tone={favorite ? 'accent' : 'muted'}
-      onPress={() => editWorkout(workout, { favorite: !favorite })}
+      onPress={() => {
+        haptic('selection');
+        void editWorkout(workout, { favorite: !favorite });
+      }}
     />
   );
 }
