@@ -91,6 +91,12 @@ describe('altitude', () => {
     expect(summaryOf(ride({ altitudeM: 0 })).route.altitudeRangeM[0]).toBe(0);
   });
 
+  test('a false altitude before the altimeter settles is not the highest point', () => {
+    const points = ride();
+    points.altitudeM.fill(900, 0, 5);
+    expect(summaryOf(points).route.altitudeRangeM.map(Math.round)).toEqual([501, 600]);
+  });
+
   test('a climb beyond 30% keeps its true gradient while its slope is clamped', () => {
     const points = routeOf([{ metres: 600, mps: 0.6, pct: 42 }]);
     const { pct, gainM } = summaryOf(points, { sport: 'hiking' }).route.steepestClimb;
@@ -120,6 +126,13 @@ describe('totals', () => {
       elevGainM: expect.closeTo(100, 0),
     });
   });
+
+  test.each([120, 97_500])(
+    'a distance of %i m is not believed beside a 5 km route',
+    (distanceM) => {
+      expect(summaryOf(ride(), { device: { distanceM } }).distanceM).toBeCloseTo(5000, 0);
+    },
+  );
 
   test('a virtual ride has totals and no route', () => {
     const { summary, route, track } = prepare(ride(), { indoor: true });

@@ -9,6 +9,9 @@ const MAX_KCAL_PER_S = 1;
 const MAX_ASCENT_MPS = 1;
 /** Rates are judged over at least this long, so that rounding cannot fail a short recording. */
 const SHORTEST_JUDGED_S = 600;
+/** A device that counts a tenth of a route this long has lost its wheel or foot sensor. */
+const LOST_SENSOR_M = 1000;
+const LOST_SENSOR_FACTOR = 10;
 const MAX_DURATION_S = 60 * 24 * 3600;
 
 export type Totals = Pick<Summary, 'durationS' | 'distanceM' | 'energyKcal' | 'elevGainM'>;
@@ -25,11 +28,14 @@ export function totalsOf(
   const longestS = Math.min(MAX_DURATION_S, 2 * Math.max(elapsedS, coveredS) + SHORTEST_JUDGED_S);
   const durationS = sane(device.durationS, longestS) || movingS || elapsedS;
   const judgedS = Math.max(SHORTEST_JUDGED_S, durationS, elapsedS);
+  const routeM = route?.distanceM[route.length - 1] ?? 0;
+  const deviceM =
+    sane(device.distanceM, MAX_SPEED_MPS * (Math.max(durationS, elapsedS) || judgedS)) ?? 0;
+  const lostSensor = routeM > Math.max(LOST_SENSOR_M, LOST_SENSOR_FACTOR * deviceM);
   const deviceGainM = sane(device.elevGainM, MAX_ASCENT_MPS * judgedS);
   return {
     durationS,
-    distanceM:
-      sane(device.distanceM, MAX_SPEED_MPS * judgedS) || (route?.distanceM[route.length - 1] ?? 0),
+    distanceM: deviceM === 0 || lostSensor ? routeM : deviceM,
     energyKcal: sane(device.energyKcal, MAX_KCAL_PER_S * judgedS) || null,
     // Devices without an altimeter write an ascent of 0.
     elevGainM: deviceGainM || ((route && ascentAndDescent(route)?.ascentM) ?? deviceGainM),
