@@ -29,6 +29,7 @@ export function TabsLayout() {
 
   return (
     <Tabs
+      options={{ backBehavior: 'fullHistory' }}
       style={{
         flex: 1,
         flexDirection: wide ? 'row-reverse' : 'column',
