@@ -1,6 +1,8 @@
 import { AppState } from 'react-native';
+import { keepAwake } from '@/platform/keep-awake';
 import { checkSubscription, listenToAppStore } from './entitlement';
 import { catchUpWithHealth, useHealth } from './health';
+import { useImport } from './importing';
 import { openLibrary } from './library';
 
 /** Health reopens a moment after the phone unlocks, and the app can be back before it does. */
@@ -33,7 +35,13 @@ export function followPhone(): () => void {
     if (problem === 'locked' && !away) retry = setTimeout(catchUpWithHealth, LOCK_RETRY_MS);
   });
 
+  // Auto-Lock would pause a long import after half a minute.
+  const stopWaking = useImport.subscribe(({ progress }, before) => {
+    if (!progress !== !before.progress) keepAwake('import', progress !== null);
+  });
+
   return () => {
+    stopWaking();
     stopListening();
     appState.remove();
     stopRetrying();
