@@ -122,7 +122,7 @@ test.describe(() => {
 
     await expect.poll(() => drawnRoutes(app)).toEqual(starts(recordings));
     expect(isRoute((await colorsAt(app, [middleOf(recordings[1])]))[0])).toBe(true);
-    await expect(app.getByText('Health access is off. Your workouts are kept.')).toBeVisible();
+    await expect(app.getByText('Health access is off. Workouts are kept.')).toBeVisible();
     await expect(app.getByRole('radio', { name: 'Slope', exact: true })).toBeVisible();
     await openTab(app, 'Workouts');
     await expect(rows(app).and(app.locator('[aria-checked=true]'))).toHaveCount(1);

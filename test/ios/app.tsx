@@ -38,7 +38,7 @@ function withScreenText(error) {
 }
 
 /** What Metro's `require.context` gives the router. */
-const routes = Object.assign((file) => require(`../../app/${file}`), {
+const routes = Object.assign((file) => jest.requireActual(`../../app/${file}`), {
   keys: () => filesUnder('app').map((file) => `.${file.slice('app'.length).replaceAll('\\', '/')}`),
 });
 
@@ -60,8 +60,8 @@ export function changeAppState(state) {
 export async function standInForSkia() {
   // It needs UTF-16 while it loads, and the phone's decoder knows only UTF-8.
   const phones = globalThis.TextDecoder;
-  globalThis.TextDecoder = require('node:util').TextDecoder;
-  globalThis.CanvasKit = await require('canvaskit-wasm/bin/full/canvaskit')();
+  globalThis.TextDecoder = jest.requireActual('node:util').TextDecoder;
+  globalThis.CanvasKit = await jest.requireActual('canvaskit-wasm/bin/full/canvaskit')();
   globalThis.TextDecoder = phones;
 
   // Unlike the native build, it reads pixels in no order but RGBA.
@@ -70,5 +70,5 @@ export async function standInForSkia() {
   Canvas.prototype.readPixels = function (x, y, layout) {
     return readPixels.call(this, x, y, { ...layout, colorType: ColorType.RGBA_8888 });
   };
-  require('@shopify/react-native-skia/jestSetup');
+  jest.requireActual('@shopify/react-native-skia/jestSetup');
 }

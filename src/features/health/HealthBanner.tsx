@@ -7,7 +7,7 @@ import { HealthExplainer } from './HealthExplainer';
 
 /** A failure is in the import report, and an empty Health is no news to someone who uses files. */
 const MESSAGES: Partial<Record<HealthProblem, string>> = {
-  revoked: 'Health access is off. Your workouts are kept.',
+  revoked: 'Health access is off. Workouts are kept.',
   noRoutes: 'Health gave workouts, but no routes.',
   locked: 'Import paused until the iPhone is unlocked.',
 };

@@ -17,6 +17,7 @@ import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { SPACE } from '@/ui/theme';
 import { LEGAL_TEXTS, LegalSheet, type LegalText } from './LegalSheet';
+import { StageProfile } from './StageProfile';
 import { STORE_UNAVAILABLE } from './store-messages';
 import { usePaywall } from './usePaywall';
 
@@ -28,13 +29,13 @@ const BENEFITS = [
   },
   {
     icon: Palette,
-    label: 'Slope and Pace colours',
+    label: 'Slope and Pace colors',
     detail: 'See where you climbed and where you flew',
   },
   {
     icon: ChartArea,
     label: 'Advanced elevation profile',
-    detail: 'Coloured by slope, with a cursor on the map',
+    detail: 'Colored by slope, with a cursor on the map',
   },
 ];
 
@@ -50,12 +51,13 @@ function Paywall() {
   return (
     <Page title="Pro" back>
       <Text variant="hero">
-        Every road{'\n'}
+        The whole{'\n'}
         <Text variant="hero" tone="accent">
-          you have done
+          picture
         </Text>
       </Text>
       <View>
+        <StageProfile />
         {BENEFITS.map((benefit) => (
           <Row key={benefit.label} {...benefit} />
         ))}

@@ -46,7 +46,7 @@ export function ProSection() {
           icon={Crown}
           tone="accent"
           label="Get Pro"
-          detail={`You have the free version: your latest ${FREE_ROUTES} routes, in two colour modes.`}
+          detail={`You have the free version: your latest ${FREE_ROUTES} routes, in two color modes.`}
           onPress={() => router.push('/paywall')}
         >
           <ChevronRight size={20} color={muted} />
