@@ -4,6 +4,7 @@ import { counted } from '@/core/importing/describe-report';
 import { unreadableMessage } from '@/core/library/messages';
 import { measureStorage, requestPersistence } from '@/platform/storage';
 import type { StorageUse } from '@/platform/storage/types';
+import { useBasemap } from '@/state/basemap';
 import { clearUnreadable, useLibrary } from '@/state/library';
 import { showNotice } from '@/state/notice';
 import { useFormat } from '@/state/preferences';
@@ -18,9 +19,10 @@ const NOT_PERSISTENT =
 /** How much is stored, and whatever threatens it. */
 export function StorageRows() {
   const { workouts, summaries, unreadable } = useLibrary();
+  const streetMaps = useBasemap((basemap) => basemap.streetMaps);
   const format = useFormat();
   const [use, setUse] = useState<StorageUse | null>(null);
-  useEffect(() => void measureStorage().then(setUse), [summaries]);
+  useEffect(() => void measureStorage().then(setUse), [summaries, streetMaps]);
 
   async function askAgain() {
     await requestPersistence();
