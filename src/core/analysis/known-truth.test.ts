@@ -130,6 +130,15 @@ describe.each([1, 10])('a fix every %i s', (everyS) => {
     expect(route.bestEfforts).toHaveLength(3);
   });
 
+  test('a shuttle within a hike is neither distance, pace nor a descent', () => {
+    const shuttle = { metres: 2000, mps: 6.5, pct: -6 };
+    const legs = [flat(3000, 1.2), shuttle, flat(200, 1.2), flat(150, 4.5), flat(1800, 1.2)];
+    const { distanceM, route } = summaryOf(routeOf(legs, { everyS }), 'hiking');
+    expect(Math.abs(distanceM - 5150)).toBeLessThan(50);
+    expect([route.segments, route.fastestDescent]).toEqual([2, null]);
+    expect(route.speedQuantilesMps.at(-2)).toBeLessThan(1.5);
+  });
+
   test('a long descent at 80 km/h is not taken for a car', () => {
     const { route } = summaryOf(
       routeOf([flat(500), { metres: 8000, mps: 80 * KMH, pct: -8 }], { everyS }),

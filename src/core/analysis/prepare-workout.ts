@@ -1,5 +1,5 @@
 import { strToU8 } from 'fflate';
-import { buildTrack } from '../heat/build-track';
+import { buildTrackInSteps } from '../heat/build-track';
 import { cleanPoints } from '../route/clean';
 import { roundAndEncode, routeHash } from '../route/codec';
 import type { Fixes } from '../route/fixes';
@@ -69,7 +69,7 @@ export function* prepareInSteps(
       ...totals,
       route: routeSummary,
     },
-    track: route && buildTrack(route),
+    track: route && (yield* buildTrackInSteps(route)),
     route: stored,
   };
 }

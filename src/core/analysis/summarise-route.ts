@@ -1,6 +1,7 @@
 import { wrapLongitude, type Bounds } from '../geo/position';
 import { positionAt, type MeasuredRoute } from '../route/measured-route';
 import { indexAt } from '../route/series';
+import { LIMITS } from '../workout/limits';
 import type { Sport } from '../workout/sport';
 import type { RouteSummary } from '../workout/summary';
 import { bestEfforts } from './best-efforts';
@@ -11,7 +12,7 @@ import { thumbnail } from './thumbnail';
 
 /** Every fifth percentile. */
 const QUANTILE_STEPS = 20;
-const SAMPLES_PER_STEP = 10;
+const SPEED_SAMPLES = 100;
 
 /** `distanceM` is the workout's total, which may be the device's. */
 export function* summariseRoute(
@@ -35,7 +36,7 @@ export function* summariseRoute(
     first: positionAt(route, 0),
     last: positionAt(route, last),
     altitudeRangeM: route.altitudeSpans.length > 0 ? rangeOf(route.altitudeM) : null,
-    speedQuantilesMps: speedQuantiles(route),
+    speedQuantilesMps: speedQuantiles(route, sport),
     ...records,
     bestEfforts: efforts,
     tiles: explorerTiles(route),
@@ -62,14 +63,18 @@ function boundsOf(route: MeasuredRoute): Bounds {
   return [west + shift, south, Math.min(east, west + 360) + shift, north];
 }
 
-function speedQuantiles({ distanceM, speedMps, length }: MeasuredRoute): number[] {
-  const count = QUANTILE_STEPS * SAMPLES_PER_STEP + 1;
-  const spacingM = distanceM[length - 1] / count;
-  const speeds = new Float32Array(count)
-    .map((_, k) => speedMps[indexAt(distanceM, (k + 0.5) * spacingM)])
-    .sort();
+function speedQuantiles({ distanceM, speedMps, length }: MeasuredRoute, sport: Sport): number[] {
+  const spacingM = distanceM[length - 1] / SPEED_SAMPLES;
+  const speeds = new Float32Array(SPEED_SAMPLES);
+  for (let k = 0; k < SPEED_SAMPLES; k++)
+    speeds[k] = speedMps[indexAt(distanceM, (k + 0.5) * spacingM)];
+  speeds.sort();
+  // On foot, what a short bus ride or scattered positions add would stretch the colour scale.
+  const humanCount = indexAt(speeds, LIMITS[sport].averageMps);
+  const last =
+    sport !== 'cycling' && humanCount > SPEED_SAMPLES / 2 ? humanCount - 1 : SPEED_SAMPLES - 1;
   return Array.from(
     { length: QUANTILE_STEPS + 1 },
-    (_, k) => Math.round(speeds[k * SAMPLES_PER_STEP] * 100) / 100,
+    (_, k) => Math.round(speeds[Math.round((k * last) / QUANTILE_STEPS)] * 100) / 100,
   );
 }

@@ -5,15 +5,16 @@ import { sampledQuantile } from './series';
 
 /** A speed that only an engine holds for so long, and one below which the athlete has taken over. */
 const ON_A_BIKE = { mps: 19, forMs: 120_000, leftMps: 11 };
-const ON_FOOT = { mps: 8.5, forMs: 60_000, leftMps: 5 };
+const ON_A_RUN = { mps: 8.5, forMs: 60_000, leftMps: 5 };
+const ON_A_WALK = { mps: 5, forMs: 60_000, leftMps: 2.5 };
 /** A cyclist does hold such speeds down a pass, but not these. */
 const COASTING_GRADE = -0.03;
 const COASTING_MPS = 27;
-const WALKING_MPS = 0.5;
+const MOVING_MPS = 0.5;
 
 /** Takes out the stretches recorded in a car or on a train, and breaks the line there. */
 export function dropVehicleTravel(fixes: Fixes, sport: Sport): void {
-  const { mps, forMs, leftMps } = sport !== 'cycling' && isOnFoot(fixes) ? ON_FOOT : ON_A_BIKE;
+  const { mps, forMs, leftMps } = engineSigns(fixes, sport);
   const { time, stepM, link, altitudeM, length } = fixes;
   if (!passes(fixes, mps)) return;
   const linked = (i: number) => i > 0 && i < length && link[i] !== LINK.broken;
@@ -33,7 +34,7 @@ export function dropVehicleTravel(fixes: Fixes, sport: Sport): void {
       const ms = time[i] - time[from];
       const held = ms >= forMs && 1000 * metres >= mps * ms;
       const level = held && altitudeM[i] - altitudeM[from] > COASTING_GRADE * metres;
-      if (level || (held && (mps === ON_FOOT.mps || 1000 * metres >= COASTING_MPS * ms))) {
+      if (level || (held && (mps < ON_A_BIKE.mps || 1000 * metres >= COASTING_MPS * ms))) {
         while (from < i - 1 && !faster(from + 1, leftMps)) from++;
       } else if (stepM[i] > COASTING_MPS / 2 && outran(i)) {
         from = i - 1;
@@ -61,8 +62,11 @@ function passes({ stepM, time, length }: Fixes, mps: number): boolean {
   return false;
 }
 
-/** A ride that was filed as a run is rarely slow, and must keep its line. */
-function isOnFoot(fixes: Fixes): boolean {
-  const movingMps = (i: number) => (stepSpeed(fixes, i) > WALKING_MPS ? stepSpeed(fixes, i) : NaN);
-  return sampledQuantile(0.35, 1, fixes.length, movingMps) < ON_FOOT.leftMps;
+/** Goes by the slower third of the workout too, since a ride filed as a walk must keep its line. */
+function engineSigns(fixes: Fixes, sport: Sport) {
+  if (sport === 'cycling') return ON_A_BIKE;
+  const movingMps = (i: number) => (stepSpeed(fixes, i) > MOVING_MPS ? stepSpeed(fixes, i) : NaN);
+  const slowMps = sampledQuantile(0.35, 1, fixes.length, movingMps);
+  if (sport !== 'running' && slowMps < ON_A_WALK.leftMps) return ON_A_WALK;
+  return slowMps < ON_A_RUN.leftMps ? ON_A_RUN : ON_A_BIKE;
 }

@@ -1,12 +1,14 @@
-import { BarChart, LineChart } from 'echarts/charts';
-import { GridComponent } from 'echarts/components';
+// Each part registers itself. Through `echarts/charts`, Metro would bundle every kind of chart.
+import 'echarts/lib/chart/bar';
+import 'echarts/lib/chart/line';
+import 'echarts/lib/component/gridSimple';
 import { init, use as register } from 'echarts/core';
 import { useEffect, useRef } from 'react';
 import { ChartSurface, SVGRenderer } from '@/platform/chart-surface';
 import { TYPE } from '../theme';
 import type { ChartOption } from './option';
 
-register([SVGRenderer, BarChart, LineChart, GridComponent]);
+register(SVGRenderer);
 
 const { fontFamily, fontSize } = TYPE.tiny;
 
