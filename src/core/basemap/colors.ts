@@ -11,6 +11,6 @@ export const MAP_COLORS = {
   majorRoad: '#3b3446',
   region: '#352f40',
   border: '#50485c',
-  label: '#b5adbd',
-  minorLabel: '#a098aa',
+  label: '#cbc4d2',
+  minorLabel: '#b2aabb',
 };

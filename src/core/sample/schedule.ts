@@ -70,7 +70,7 @@ export function schedule(span: Span): Appointment[] {
         expectedS,
         form:
           0.93 + 0.11 * Math.sqrt(first / workouts) + 0.02 * summer + between(random, -0.04, 0.04),
-        indoor: !dayOff && sport !== 'walking' && random() < -0.12 * summer,
+        indoor: !dayOff && sport !== 'walking' && random() < -0.12 * summer && first < workouts - 5,
       });
     }
   }
