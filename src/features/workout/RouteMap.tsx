@@ -1,12 +1,13 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Play from 'lucide-react-native/icons/play';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { valueAt } from '@/core/analysis/profile';
 import { buildTrack } from '@/core/heat/build-track';
+import { fitCamera } from '@/core/heat/camera';
 import { routeColorer } from '@/core/heat/colors';
-import { decodeTrack } from '@/core/heat/track';
+import { decodeTrack, RANK_ZOOMS, rankAt } from '@/core/heat/track';
 import type { MeasuredRoute } from '@/core/route/measured-route';
 import type { RouteSummary } from '@/core/workout/summary';
 import type { Workout } from '@/core/workout/workout';
@@ -21,6 +22,8 @@ import { useColorScale } from './useColorScale';
 
 /** A lone route is drawn this much wider than the heat, and outlined by as much again. */
 const EXTRA_WIDTH = 2;
+/** Until the map reports its own. */
+const USUAL_SIZE = { width: 340, height: 220 };
 const LAYOUT = { 'line-cap': 'round', 'line-join': 'round' } as const;
 
 interface Props {
@@ -32,7 +35,11 @@ interface Props {
 }
 
 export function RouteMap({ workout, summary, route, cursor }: Props) {
-  const sources = useRouteSources(workout, route);
+  // The map leaves out runs of colour shorter than a pixel, so finer detail would draw as dashes.
+  const [rank, setRank] = useState(() =>
+    rankAt(fitCamera(summary.bounds, USUAL_SIZE, INSETS, Infinity).zoom),
+  );
+  const sources = useRouteSources(workout, route, RANK_ZOOMS[rank]);
   const { share } = useStore(cursor);
   // Loops end where they start, so the finish stands above its place and the start lies on it.
   const markers: MapMarker[] = [
@@ -54,18 +61,19 @@ export function RouteMap({ workout, summary, route, cursor }: Props) {
       sources={sources}
       markers={markers}
       busy={!route}
+      onViewportSettled={({ zoom }) => setRank(rankAt(zoom))}
     />
   );
 }
 
-function useRouteSources(workout: Workout, route: MeasuredRoute | null): MapSource[] {
+function useRouteSources(workout: Workout, route: MeasuredRoute | null, zoom: number): MapSource[] {
   const scale = useColorScale(workout, useColorMode());
   const width = usePreferences((preferences) => preferences.lineWidth) + EXTRA_WIDTH;
   const track = useMemo(() => route && buildTrack(route), [route]);
   const data = useMemo(() => {
-    const lines = track ? decodeTrack(track, { zoom: Infinity, mode: scale.mode }) : [];
+    const lines = track ? decodeTrack(track, { zoom, mode: scale.mode }) : [];
     return colorRuns(lines, routeColorer(scale, workout.type));
-  }, [track, scale, workout.type]);
+  }, [track, zoom, scale, workout.type]);
   return useMemo(
     () => [
       {
