@@ -7,6 +7,7 @@ import type { SourceFile } from './source-file';
 
 const MARK_KEY = 'unfinishedImport';
 const LIST_KEY = 'unfinishedImportList';
+const SIZES_COMPARED = 50;
 
 const markSchema = v.object({ files: v.number(), startedAt: v.number() });
 type Mark = v.InferOutput<typeof markSchema>;
@@ -20,7 +21,9 @@ export class Checkpoint {
   private marked = false;
 
   static async open(files: SourceFile[], library: Library): Promise<Checkpoint> {
-    const names = files.map(({ path, size }) => `${path}:${size}`).join('\n');
+    const names = files
+      .map((file, i) => `${file.path}:${i < SIZES_COMPARED ? file.size : ''}`)
+      .join('\n');
     const fresh = { files: hashBytes(strToU8(names)), startedAt: Date.now() };
     const { success, output } = v.safeParse(markSchema, await library.readValue(MARK_KEY));
     return success && output.files === fresh.files

@@ -1,6 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { createMemoryLibrary } from '../../../scripts/inspect-files';
 import { writeFit } from '../../../test/activity-files';
+import { backupOf } from '../../../test/backups';
 import {
   filesOf,
   gpxOn,
@@ -11,7 +12,9 @@ import {
   rideOn,
   zipOf,
 } from '../../../test/imports';
+import { smallLibrary } from '../../../test/small-library';
 import { inflateInPieces } from '../formats/archive/inflate';
+import { createMemoryStore } from '../library/memory-store';
 import { resolveWorkouts } from '../library/resolve-workouts';
 import { importFiles } from './import-files';
 import { interruptible } from './interruption';
@@ -126,6 +129,18 @@ test('a full disk ends the import with that reason, and importing again complete
 
   await run(files, library);
   expect(workoutsOf(library)).toHaveLength(450);
+});
+
+test('restores a backup, zipped or unpacked, and does not read its GPX files as well', async () => {
+  const store = createMemoryStore();
+  await store.commit(smallLibrary());
+  const { zip, files } = await backupOf(store);
+  const unpacked = Object.entries(files).map(([path, bytes]) => [`backup/${path}`, bytes]);
+  for (const chosen of [{ 'a.zip': zip }, Object.fromEntries(unpacked)]) {
+    const { workouts, skipped } = await inspect({ ...chosen, 'new.gpx': gpxOn(50) });
+    expect(workouts.map(({ type }) => type)).toEqual(['cycling', 'hiking', 'running', 'cycling']);
+    expect(skipped).toEqual([]);
+  }
 });
 
 test('lists the odd file that is no activity, but not a folder full of them', async () => {

@@ -11,6 +11,7 @@ import { Planner, type Step } from './planner';
 import { combineReports, reportOf, type ImportContext, type ImportReport } from './report';
 import type { SourceFile } from './source-file';
 import { Tally } from './tally';
+import { totalWeight } from './weight';
 
 interface Options extends ImportContext {
   library: Library;
@@ -43,8 +44,7 @@ class FileImport {
     private readonly options: Options,
   ) {
     const { library, onProgress } = options;
-    const bytes = files.reduce((sum, { size }) => sum + size, 0);
-    this.tally = new Tally(library.summaries(), bytes, onProgress);
+    this.tally = new Tally(library.summaries(), totalWeight(files.map(entryOf)), onProgress);
     this.writer = new BatchWriter(library, checkpoint, (error) => this.fail(error));
     this.runner = options.startRunner(this.stop.signal);
     this.planner = new Planner({

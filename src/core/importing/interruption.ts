@@ -1,7 +1,6 @@
 import { errorMessage } from '../error-message';
 import type { Pause } from '../formats/content';
 import { Refusal } from '../formats/refusal';
-import { createPause as createSlicedPause } from '../time-slices';
 
 /** Ends the whole import, where any other error costs one file. */
 export class Interruption extends Error {}
@@ -19,6 +18,3 @@ export function interruptible(pause: Pause, stop: AbortSignal): Pause {
     if (stop.aborted) throw new Interruption('The import was stopped.');
   };
 }
-
-export const createPause = (stop: AbortSignal, yieldToUi: Pause, sliceMs: number) =>
-  interruptible(createSlicedPause(yieldToUi, sliceMs), stop);

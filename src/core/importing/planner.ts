@@ -13,6 +13,7 @@ import { outcomeOf, refusedOutcome, type Job, type Outcome } from './job';
 import { createFileFinder } from './listed-files';
 import { allowanceFor, openZip, type Allowance } from './open-zip';
 import { readIndex, type IndexOptions } from './read-index';
+import { totalWeight, weightOf } from './weight';
 
 /** Its weight is its share of the chosen bytes, for the progress bar. */
 export type Step = ({ job: Job } | { outcome: Outcome } | { backup: BackupFile[] }) & {
@@ -29,7 +30,7 @@ interface Scope {
 const SYSTEM_FILE = /(^|\/)(__MACOSX\/|\._[^/]*$|\.DS_Store$|Thumbs\.db$|desktop\.ini$)/;
 const MEDIA_NAME = /\.(jpe?g|png|heic|mp4|mov|json)$/i;
 const FEW_FILES = 20;
-/** A larger file is looked at before it is handed to a worker whole. */
+/** A larger file in a zip is looked at before it is handed to a worker whole. */
 const SMALL_BYTES = 4 * MB;
 const ZIP_CUT_SHORT = 'The zip is cut short or damaged, so files are missing. Download it again.';
 
@@ -46,7 +47,7 @@ export class Planner {
       const inside = entries.filter(({ path }) => path.startsWith(folder));
       entries = entries.filter(({ path }) => !path.startsWith(folder));
       const backup = inside.map((entry) => this.backupFile(entry, folder));
-      if (backup.length > 0) yield { backup, weight: sizeOf(inside) * scope.weightPerByte };
+      if (backup.length > 0) yield { backup, weight: totalWeight(inside) * scope.weightPerByte };
     }
 
     // An index must be read before its files. Names only spare most files this first look.
@@ -62,7 +63,7 @@ export class Planner {
 
     const exportFolders = indexes.map(({ path }) => folderOf(path)).filter(Boolean);
     for (const entry of entries.filter((entry) => !isIndex(entry))) {
-      const weight = entry.data.size * scope.weightPerByte;
+      const weight = weightOf(entry) * scope.weightPerByte;
       const listed = byFile.get(entry);
       if (listed) {
         for (const job of listed) yield { job: this.named(job), weight: weight / listed.length };
@@ -72,7 +73,8 @@ export class Planner {
       const source = entry.path;
       const besideIndex = exportFolders.some((folder) => source.startsWith(folder));
       const job = { source, files: [entry], besideIndex, depth: scope.depth };
-      const isPlain = ACTIVITY_NAME.test(source) && entry.data.size < SMALL_BYTES;
+      const isPlain =
+        ACTIVITY_NAME.test(source) && (!entry.inArchive || entry.data.size < SMALL_BYTES);
       const kind = kinds.get(entry) ?? (isPlain ? null : await this.look(entry));
       if (kind === 'zip') yield* this.planZip(job, weight, scope);
       else if (kind instanceof Refusal) yield { outcome: refusedOutcome(kind, job), weight };
@@ -87,7 +89,7 @@ export class Planner {
     const fileless: Job[] = [];
     const find = createFileFinder(indexes.length > 0 ? entries : []);
     for (const index of indexes) {
-      const weight = index.data.size * weightPerByte;
+      const weight = weightOf(index) * weightPerByte;
       const { jobs, outcome } = await readIndex(index, weight, find, this.options);
       yield { outcome, weight: 0 };
       for (const job of jobs) {
@@ -108,7 +110,7 @@ export class Planner {
     const { entries, partial } = opened;
     const cutShort = [{ source: job.source, reason: ZIP_CUT_SHORT }];
     let foundAny = false;
-    const weightPerByte = weight / (sizeOf(entries) || 1);
+    const weightPerByte = weight / (totalWeight(entries) || 1);
     for await (const step of this.plan(entries, { weightPerByte, depth, allowance })) {
       foundAny ||= !('outcome' in step) || step.outcome.skipped.length > 0;
       yield step;
@@ -154,5 +156,3 @@ export class Planner {
     return { path: entry.path.slice(folder.length), bytes };
   }
 }
-
-const sizeOf = (entries: Entry[]) => entries.reduce((sum, { data }) => sum + data.size, 0);

@@ -4,7 +4,7 @@ import type { OnFilesDropped, PickedFile, PickFiles, PickFolder } from './types'
 export type { PickedFile };
 
 function picked(file: File, path = file.webkitRelativePath || file.name): PickedFile {
-  return { ...fileOfBlob(path, file), file };
+  return fileOfBlob(path, file);
 }
 
 function choose(options: {

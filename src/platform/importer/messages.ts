@@ -1,4 +1,4 @@
-import { fileOfBytes, type Entry } from '@/core/formats/archive/entry';
+import { entryOf, fileOfBytes, type Entry } from '@/core/formats/archive/entry';
 import { LIMITS, MB } from '@/core/formats/limits';
 import { tooLarge } from '@/core/formats/refusal';
 import { refusalFor } from '@/core/importing/interruption';
@@ -6,34 +6,40 @@ import type { Job } from '@/core/importing/job';
 import { fileOfBlob } from '../files/blob-file';
 import type { PickedFile } from '../files/types';
 
-/** A job as it crosses to a worker. A zip's entry goes still compressed. */
+/** A chosen file crosses to a worker by its handle, and a zip's entry still compressed. */
+type PostedFile = { path: string; file: File } | (Omit<Entry, 'data'> & { bytes: Uint8Array });
+
 export interface PostedJob extends Omit<Job, 'files'> {
-  files: (Omit<Entry, 'data'> & { data: Blob | Uint8Array })[];
+  files: PostedFile[];
 }
 
 const READ_WHOLE_BYTES = 16 * MB;
 
 export async function packJob(job: Job): Promise<PostedJob> {
-  const files = [];
-  for (const entry of job.files) {
-    const { file, size, read } = entry.data as PickedFile;
-    try {
-      if (entry.size > LIMITS.xmlBytes) throw tooLarge(LIMITS.xmlBytes);
-      files.push({ ...entry, data: file ?? (await read(0, size)).slice() });
-    } catch (error) {
-      files.push({ ...entry, data: new Uint8Array(0), refusal: refusalFor(error).message });
-    }
-  }
-  return { ...job, files };
+  return { ...job, files: await Promise.all(job.files.map(packFile)) };
 }
 
 export async function unpackJob(job: PostedJob): Promise<Job> {
-  const files = job.files.map(async ({ data, ...entry }): Promise<Entry> => {
-    if (!(data instanceof Blob)) return { ...entry, data: fileOfBytes(entry.path, data) };
-    const file = fileOfBlob(entry.path, data);
-    // A file that cannot be read fails again in its turn, and is reported then.
-    const bytes = data.size < READ_WHOLE_BYTES && (await data.arrayBuffer().catch(() => null));
-    return { ...entry, data: bytes ? fileOfBytes(entry.path, new Uint8Array(bytes)) : file };
-  });
-  return { ...job, files: await Promise.all(files) };
+  return { ...job, files: await Promise.all(job.files.map(unpackFile)) };
+}
+
+async function packFile(entry: Entry): Promise<PostedFile> {
+  const { file } = entry.data as PickedFile;
+  if (file) return { path: entry.path, file };
+  const { data, ...facts } = entry;
+  try {
+    if (entry.size > LIMITS.xmlBytes) throw tooLarge(LIMITS.xmlBytes);
+    // A view would take the whole of its buffer along.
+    return { ...facts, bytes: (await data.read(0, data.size)).slice() };
+  } catch (error) {
+    return { ...facts, bytes: new Uint8Array(0), refusal: refusalFor(error).message };
+  }
+}
+
+async function unpackFile(posted: PostedFile): Promise<Entry> {
+  if ('bytes' in posted) return { ...posted, data: fileOfBytes(posted.path, posted.bytes) };
+  const { path, file } = posted;
+  // A file that cannot be read fails again in its turn, and is reported then.
+  const whole = file.size < READ_WHOLE_BYTES && (await file.arrayBuffer().catch(() => null));
+  return entryOf(whole ? fileOfBytes(path, new Uint8Array(whole)) : fileOfBlob(path, file));
 }

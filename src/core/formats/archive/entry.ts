@@ -14,7 +14,15 @@ export interface Entry {
 }
 
 export function entryOf(file: SourceFile): Entry {
-  return { path: file.path, data: file, size: file.size, deflated: false, inArchive: false };
+  return {
+    path: file.path,
+    data: file,
+    get size() {
+      return file.size;
+    },
+    deflated: false,
+    inArchive: false,
+  };
 }
 
 export function fileOfBytes(path: string, bytes: Uint8Array): SourceFile {

@@ -17,13 +17,17 @@ const DESCRIPTOR_BYTES = 16;
 const SEARCH_BYTES = 256 * KB;
 const SEE_ZIP64 = 0xffffffff;
 
-export async function readLocalHeader(zip: SourceFile, offset: number) {
-  const bytes = await zip.read(offset, HEADER_BYTES);
-  if (bytes.length < HEADER_BYTES || !hasText(bytes, 0, 'PK\x03\x04')) return null;
+/** Undefined where the bytes do not begin with a local header. */
+export function localHeaderLength(bytes: Uint8Array): number | undefined {
+  if (bytes.length < HEADER_BYTES || !hasText(bytes, 0, 'PK\x03\x04')) return undefined;
   const view = viewOf(bytes);
-  const nameLength = view.getUint16(26, true);
-  const dataOffset = offset + HEADER_BYTES + nameLength + view.getUint16(28, true);
-  return { view, nameLength, dataOffset };
+  return HEADER_BYTES + view.getUint16(26, true) + view.getUint16(28, true);
+}
+
+async function readLocalHeader(zip: SourceFile, offset: number) {
+  const bytes = await zip.read(offset, HEADER_BYTES);
+  const length = localHeaderLength(bytes);
+  return length && { view: viewOf(bytes), dataOffset: offset + length };
 }
 
 /** Finds what is left in a zip whose directory is missing, as it is after a broken download. */
@@ -33,7 +37,8 @@ export async function walkLocalHeaders(zip: SourceFile, pause: Pause): Promise<Z
     await pause();
     const header = await readLocalHeader(zip, offset);
     if (!header || header.dataOffset > zip.size) break;
-    const { view, nameLength, dataOffset } = header;
+    const { view, dataOffset } = header;
+    const nameLength = view.getUint16(26, true);
     const flags = view.getUint16(6, true);
     const statedSize = view.getUint32(18, true);
     const sizeFollows = (flags & 8) !== 0;

@@ -4,10 +4,11 @@ import type { Pause } from '../content';
 import { LIMITS, MB } from '../limits';
 import { Refusal, zipBomb } from '../refusal';
 import type { Entry } from './entry';
-import { readLocalHeader, walkLocalHeaders, type ZipRecord } from './local-headers';
+import { localHeaderLength, walkLocalHeaders, type ZipRecord } from './local-headers';
 
 const STORED = 0;
 const DEFLATED = 8;
+const USUAL_HEADER_BYTES = 512;
 /** Room for the most entries, with long names. */
 const MAX_DIRECTORY_BYTES = 64 * MB;
 
@@ -72,14 +73,21 @@ async function readDirectory(file: SourceFile, pause: Pause): Promise<ZipRecord[
 function toEntry(zip: SourceFile, record: ZipRecord): Entry {
   const path = `${zip.path}/${record.filename.replaceAll('\\', '/')}`;
   const size = record.compressedSize;
-  let dataOffset: number | undefined;
+  let dataAt: number | undefined;
 
-  async function read(offset: number, length: number) {
-    dataOffset ??= (await readLocalHeader(zip, record.offset))?.dataOffset;
-    if (dataOffset === undefined) {
-      throw new Refusal('This part of the zip is damaged. Download the zip again.');
+  async function read(offset: number, wanted: number) {
+    const length = Math.max(0, Math.min(wanted, size - offset));
+    if (dataAt === undefined) {
+      // The header and the data in one read: a zip inside a zip is slow to go back in.
+      const bytes = await zip.read(record.offset, USUAL_HEADER_BYTES + length);
+      dataAt = localHeaderLength(bytes);
+      if (dataAt === undefined) {
+        throw new Refusal('This part of the zip is damaged. Download the zip again.');
+      }
+      const end = dataAt + offset + length;
+      if (end <= bytes.length) return bytes.subarray(dataAt + offset, end);
     }
-    return zip.read(dataOffset + offset, Math.max(0, Math.min(length, size - offset)));
+    return zip.read(record.offset + dataAt + offset, length);
   }
 
   return {
