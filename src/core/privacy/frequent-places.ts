@@ -12,8 +12,13 @@ interface End extends Position {
   taken: boolean;
 }
 
+export interface FrequentPlace {
+  place: Position;
+  ends: number;
+}
+
 /** Places where several routes start or end, the most used first. */
-export function frequentPlaces(routes: { first: Position; last: Position }[]): Position[] {
+export function frequentPlaces(routes: { first: Position; last: Position }[]): FrequentPlace[] {
   const cells = new Map<string, End[]>();
   routes.forEach(({ first, last }, route) => {
     for (const { lat, lon } of [first, last]) {
@@ -30,16 +35,16 @@ export function frequentPlaces(routes: { first: Position; last: Position }[]): P
       .flatMap((key) => cells.get(key) ?? [])
       .filter((end) => !end.taken && distanceM(place.lat, place.lon, end.lat, end.lon) <= REACH_M);
 
-  const places: Position[] = [];
+  const places: FrequentPlace[] = [];
   for (const cell of [...cells.values()].sort((a, b) => b.length - a.length)) {
     const free = cell.filter((end) => !end.taken);
     if (free.length === 0) continue;
     const ends = endsNear(median(free));
     if (new Set(ends.map((end) => end.route)).size < MIN_WORKOUTS) continue;
     for (const end of ends) end.taken = true;
-    places.push(median(ends));
+    places.push({ place: median(ends), ends: ends.length });
   }
-  return places;
+  return places.sort((a, b) => b.ends - a.ends);
 }
 
 const wrapped = (lon: number) => lon - 360 * Math.round(lon / 360);

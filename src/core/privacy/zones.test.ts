@@ -59,6 +59,14 @@ describe('automatic zones', () => {
     expect(withAutomaticZones(privacy, leaving(nearEdge, 5), random).zones).toHaveLength(2);
   });
 
+  test('make no second circle for the few recordings that begin down the road', () => {
+    const privacy = withAutomaticZones(empty(), leaving(DOOR, 40), random);
+    const downTheRoad = leaving(placeAlong(450, { from: privacy.zones[0] }), 5);
+    expect(withAutomaticZones(privacy, [...leaving(DOOR, 40), ...downTheRoad], random)).toBe(
+      privacy,
+    );
+  });
+
   test('stay removed, and come back as the same circle', () => {
     const workouts = leaving(DOOR, 10);
     const privacy = withAutomaticZones(empty(), workouts, random);

@@ -13,6 +13,7 @@ const CLEARANCE_M = 200;
 // Short of the 300 m that the clearance allows, since a place is only known as well as GPS gives it.
 const OFFSET_M = { min: 160, max: 280 };
 const SAME_PLACE_M = 100;
+const SIDE_PLACE_RATIO = 3;
 
 /** The key of the store's value that holds a `Privacy`. */
 export const PRIVACY_KEY = 'privacy';
@@ -46,11 +47,12 @@ export type Random = () => number;
 
 const apartM = (a: Position, b: Position) => distanceM(a.lat, a.lon, b.lat, b.lon);
 const samePlace = (a: Position, b: Position) => apartM(a, b) < SAME_PLACE_M;
+const isInside = (zone: Zone, place: Position) => apartM(zone, place) <= zone.radiusM;
 export const hidesWell = (zone: Zone, place: Position) =>
   apartM(zone, place) <= zone.radiusM - CLEARANCE_M;
 
 export function zoneAround<Z extends Zone>(place: Position, zones: Z[]): Z | undefined {
-  return zones.find((zone) => apartM(zone, place) <= zone.radiusM);
+  return zones.find((zone) => isInside(zone, place));
 }
 
 export function createPrivacy(random: Random, now: number): Privacy {
@@ -84,10 +86,17 @@ export function withAutomaticZones(privacy: Privacy, workouts: Workout[], random
   const sample = workouts.some((workout) => workout.recorded.origin === 'sample');
   const zones = privacy.zones.filter((zone) => sample || zone.origin !== 'sample');
   let changed = zones.length !== privacy.zones.length;
-  for (const place of frequentPlaces(workouts.flatMap((workout) => workout.route ?? []))) {
-    const settled = zones.some((zone) =>
-      zone.removed ? samePlace(zone.place, place) : hidesWell(zone, place),
-    );
+  const places = frequentPlaces(workouts.flatMap((workout) => workout.route ?? []));
+  for (const { place, ends } of places) {
+    const settled = zones.some((zone) => {
+      if (zone.removed) return samePlace(zone.place, place);
+      if (hidesWell(zone, place)) return true;
+      // Late GPS fixes gather down the road from a door. A circle for each would average out to it.
+      return (
+        isInside(zone, place) &&
+        places.some((main) => main.ends >= SIDE_PLACE_RATIO * ends && isInside(zone, main.place))
+      );
+    });
     if (settled) continue;
     zones.push(createZone(place, sample ? 'sample' : 'automatic', random));
     changed = true;

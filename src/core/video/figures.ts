@@ -45,29 +45,34 @@ export function workoutFigures(tally: Tally, mps: number, sport: Sport, format: 
   return [...commonFigures(tally, format), { label, ...format.pace(mps, sport) }];
 }
 
-/** Returns the figures after any number of the workouts, whole or not. */
-export function runningFigures(shown: ShownWorkout[], format: Format): (count: number) => Figure[] {
+/**
+ * Returns the figures after any number of the shown workouts, whole or not. `all` has those too
+ * that are wholly hidden, in the same order.
+ */
+export function runningFigures(shown: ShownWorkout[], all: Workout[], format: Format) {
+  const many = shown.length >= TOO_MANY_TO_MEASURE;
+  const counted = many ? all.map((workout) => ({ workout, share: 1 })) : shown;
   const sums = (figure: keyof Tally) => {
-    const running = [0];
-    for (const { workout, share } of shown) {
-      const counted = shown.length >= TOO_MANY_TO_MEASURE ? 1 : share;
-      running.push(running[running.length - 1] + (workout[figure] ?? 0) * counted);
-    }
-    return running;
+    let sum = 0;
+    return [0, ...counted.map(({ workout, share }) => (sum += (workout[figure] ?? 0) * share))];
   };
   const [distances, durations, gains] = [sums('distanceM'), sums('durationS'), sums('elevGainM')];
-  const label = nounFor(shown.map(({ workout }) => workout));
-  const all = shown.length;
+  const label = nounFor(counted.map(({ workout }) => workout));
+  const isShown = new Set(shown.map(({ workout }) => workout));
+  const counts = counted.flatMap(({ workout }, i) => (isShown.has(workout) ? i : []));
+  counts[0] = 0;
+  counts.push(counted.length);
 
-  return (count) => {
+  return (shownCount: number): Figure[] => {
+    const count = valueAt(counts, shownCount);
     const tally = {
       distanceM: valueAt(distances, count),
       durationS: valueAt(durations, count),
-      elevGainM: gains[all] > 0 ? valueAt(gains, count) : null,
+      elevGainM: gains.at(-1) ? valueAt(gains, count) : null,
     };
     const [distance, time, ...climbed] = commonFigures(tally, format);
     // Whole units, or the last digits would be a blur.
-    if (all >= TOO_MANY_TO_MEASURE) {
+    if (many) {
       distance.value = format.count(tally.distanceM / format.metresPerUnit);
       Object.assign(time, { value: format.count(tally.durationS / 3600), unit: 'h' });
     }

@@ -4,7 +4,7 @@ import { legendOf, workoutFigures } from './figures';
 import type { Storyboard } from './frame';
 import { pointOnGround, type Ground } from './ground';
 import { FRAMES, type Layout, type Rect } from './layout';
-import { fitShot, Lens, mixShots, type Shot, type Spot } from './lens';
+import { bestBearing, fitShot, Lens, mixShots, type Shot, type Spot } from './lens';
 import { clamp, cruise, easeInOut, ramp, smooth } from './motion';
 import type { PlacedPhoto } from './photos';
 import { placePolaroids } from './polaroids';
@@ -86,11 +86,7 @@ function planShots(trail: Trail, stage: Rect): Shot[] {
       ? [spotAt(trail, i), { x, y: trail.y[i], z: 0 }]
       : [],
   );
-  // Never far from north-up, so that the map's names stay readable.
-  const worth = ({ scale, bearing }: Shot) => scale * (1 - 0.2 * Math.abs(bearing));
-  const [{ bearing }] = [0, -0.3, 0.3, -0.6, 0.6]
-    .map((bearing) => fitShot(spots, stage, bearing, OVERVIEW.pitch))
-    .sort((a, b) => worth(b) - worth(a));
+  const bearing = bestBearing(spots, stage, OVERVIEW.pitch);
   const [arrival, last] = [-1, 1].map((side) =>
     fitShot(spots, stage, bearing + (side * OVERVIEW.orbit) / 2, OVERVIEW.pitch),
   );

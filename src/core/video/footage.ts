@@ -2,13 +2,13 @@ import { rememberLast } from '../remember-last';
 import { planChapters, type Area } from './chapters';
 import { flyover } from './flyover';
 import type { Storyboard } from './frame';
-import { boxAround, viewportOf } from './ground';
+import { boxAround, GROUND_PIXEL_RATIO, viewportOf } from './ground';
 import type { Layout } from './layout';
 import type { PlacedPhoto } from './photos';
 import { buildScene, samplePoints, type Samples, type Scene } from './scene';
 import { scheduleOf } from './schedule';
 import { soloRoute } from './solo-route';
-import { forEachRoute, shownShare, type ShownWorkout, type Subject } from './subject';
+import { forEachRoute, shownShare, tintOf, type ShownWorkout, type Subject } from './subject';
 import { timeLapse } from './time-lapse';
 
 /** The slow part of making a video, done once for whatever format and photos are then chosen. */
@@ -38,8 +38,9 @@ async function soloFootage(subject: Subject, { workout }: ShownWorkout): Promise
   if (!route) throw new Error("This workout's route could not be read.");
   const solo = soloRoute(subject, workout, route);
   if (!solo) return null;
-  const basemap = await subject.snapshotBasemap(viewportOf(solo.patch));
-  const material = { subject, workout, solo, ground: { basemap, pieces: [] } };
+  const basemap = await subject.snapshotBasemap(viewportOf(solo.patch), GROUND_PIXEL_RATIO);
+  const ground = { basemap, tint: tintOf(subject), pieces: [] };
+  const material = { subject, workout, solo, ground };
   return {
     shownRoutes: 1,
     storyboard: async (layout, photos) => flyover(material, layout, photos),

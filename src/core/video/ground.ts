@@ -22,6 +22,8 @@ export type GroundPiece = Piece & { route: number };
 export interface Ground {
   /** An encoded image. */
   basemap: Uint8Array;
+  /** The colour of the light that the routes cast on it. */
+  tint: string;
   /** In route order. */
   pieces: GroundPiece[];
 }

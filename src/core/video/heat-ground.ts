@@ -11,13 +11,16 @@ import {
   type GroundPiece,
   type Patch,
 } from './ground';
-import { forEachRoute, type ReadRoute, type Subject } from './subject';
+import { forEachRoute, tintOf, type ReadRoute, type Subject } from './subject';
+
+/** Than on the map, since a video is compressed and watched at a glance. */
+const BOLDER = 1.2;
 
 /** The map's counted heat of what is shown. `visit` sees each route that comes near the patch. */
 export async function heatGround(
   subject: Subject,
   workouts: Workout[],
-  patch: Patch,
+  { patch, basemapPixelRatio }: { patch: Patch; basemapPixelRatio: number },
   visit: (route: ReadRoute) => void,
 ): Promise<Ground> {
   const { scale, lineWidth } = subject;
@@ -39,12 +42,12 @@ export async function heatGround(
       return turns === 0 ? line : { ...line, x: line.x.map((x) => x + turns) };
     });
     for (const piece of counter.add(lines, workouts[route].type)) {
-      const width = piece.width * GROUND_PIXEL_RATIO;
+      const width = piece.width * GROUND_PIXEL_RATIO * BOLDER;
       pieces.push({ ...piece, ...lineOnGround(piece, patch), width, route });
     }
   };
   const [basemap] = await Promise.all([
-    subject.snapshotBasemap(viewport),
+    subject.snapshotBasemap(viewport, basemapPixelRatio),
     // A rank finer than the map would use, since the camera comes closer than the ground's zoom.
     forEachRoute(
       subject,
@@ -53,5 +56,5 @@ export async function heatGround(
       count,
     ),
   ]);
-  return { basemap, pieces };
+  return { basemap, tint: tintOf(subject), pieces };
 }

@@ -63,7 +63,7 @@ export const LAYOUTS: Record<VideoFormat | 'poster', Layout> = {
     tag: row(280, 48),
     title: row(340, 104),
     legend: row(452, 24),
-    figures: [row(1236, 172), ...columns(row(1416, 90), [1, 1, 1])],
+    figures: [row(1236, 172), ...columns(row(1416, 90), [1.1, 1, 1])],
     credit: row(1512, 20),
     stage: { x: 70, y: 510, width: 940, height: 720 },
     polaroids: { x: 24, y: 484, width: 890, height: 748 },
@@ -71,7 +71,7 @@ export const LAYOUTS: Record<VideoFormat | 'poster', Layout> = {
       [250, 620],
       [1500, 1150],
     ],
-    shadeOpacity: 0.85,
+    shadeOpacity: 0.66,
   },
   post: {
     width: WIDTH,
@@ -84,7 +84,7 @@ export const LAYOUTS: Record<VideoFormat | 'poster', Layout> = {
     stage: { x: 70, y: 500, width: 940, height: 740 },
     polaroids: { x: 24, y: 474, width: 890, height: 602 },
     shades: [[300, 600]],
-    shadeOpacity: 0.88,
+    shadeOpacity: 0.75,
   },
   poster: {
     width: WIDTH,

@@ -94,5 +94,13 @@ export function fitShot(spots: Spot[], stage: Rect, bearing: number, pitch: numb
   return shot;
 }
 
+/** The direction that shows the spots largest, but near enough north-up to read the map's names. */
+export function bestBearing(spots: Spot[], stage: Rect, pitch: number): number {
+  const worth = ({ scale, bearing }: Shot) => scale * (1 - 0.15 * Math.abs(bearing));
+  return [0, -0.3, 0.3, -0.6, 0.6]
+    .map((bearing) => fitShot(spots, stage, bearing, pitch))
+    .sort((a, b) => worth(b) - worth(a))[0].bearing;
+}
+
 /** Any closer and the ground's pixels show. */
 const MAX_SCALE = 1.25;

@@ -1,9 +1,11 @@
 import { mercatorX, mercatorY } from '../geo/mercator';
 import { pointsPerWorld, type Viewport } from '../heat/camera';
+import type { TrackLine } from '../heat/track';
 import { zoneAround } from '../privacy/zones';
+import type { Workout } from '../workout/workout';
 import { datesOf, legendOf, runningFigures } from './figures';
 import type { Frame } from './frame';
-import { GROUND_SIZE, lineOnGround } from './ground';
+import { GROUND_PIXEL_RATIO, GROUND_SIZE, lineOnGround } from './ground';
 import { heatGround } from './heat-ground';
 import { LAYOUTS } from './layout';
 import { circlesOf, shownShare, zonesOf, type ShownWorkout, type Subject } from './subject';
@@ -25,21 +27,26 @@ export async function posterFrame(subject: Subject, view: Viewport): Promise<Fra
   const scale = covered / GROUND_SIZE;
   const middle = GROUND_SIZE / 2;
 
+  const inPicture = (line: TrackLine) => {
+    const { x, y } = lineOnGround(line, patch);
+    return x.some(
+      (_, i) =>
+        Math.abs(x[i] - middle) * scale < stage.width / 2 &&
+        Math.abs(y[i] - middle) * scale < stage.height / 2,
+    );
+  };
+  const all: Workout[] = [];
   const shown: ShownWorkout[] = [];
-  const ground = await heatGround(subject, subject.workouts, patch, (route) => {
-    const inPicture = route.shown.some((line) => {
-      const { x, y } = lineOnGround(line, patch);
-      return x.some(
-        (_, i) =>
-          Math.abs(x[i] - middle) * scale < stage.width / 2 &&
-          Math.abs(y[i] - middle) * scale < stage.height / 2,
-      );
-    });
-    if (inPicture) shown.push({ workout: subject.workouts[route.index], share: shownShare(route) });
+  const sharp = { patch, basemapPixelRatio: GROUND_PIXEL_RATIO };
+  const ground = await heatGround(subject, subject.workouts, sharp, (route) => {
+    const workout = subject.workouts[route.index];
+    const isShown = route.shown.some(inPicture);
+    if (isShown) shown.push({ workout, share: shownShare(route) });
+    if (isShown || route.whole.some(inPicture)) all.push(workout);
   });
   if (shown.length === 0) return null;
 
-  const totals = runningFigures(shown, subject.format)(shown.length);
+  const totals = runningFigures(shown, all, subject.format)(shown.length);
   const workouts = shown.map(({ workout }) => workout);
   return {
     layout,

@@ -39,7 +39,7 @@ export type Samples = Pick<TrackLine, 'x' | 'y'>;
 const GROUND_MARGIN = 2.1;
 const FEATURED_HEAT = 0.85;
 /** In a long history, this share of the distance may run out of the closing shot. */
-const FAR_SHARE = 0.06;
+const FAR_SHARE = 0.035;
 const LONG_HISTORY = 20;
 
 /** Evenly spaced points along a route's lines. */
@@ -82,13 +82,18 @@ export async function buildScene(subject: Subject, order: SceneOrder): Promise<S
 
   const { scale } = subject;
   const trails = new Map<number, Trail>();
-  const ground = await heatGround(subject, workouts, patch, ({ index, shown }) => {
-    if (!featured.has(index)) return;
-    const bright = heatColor(scale.palette, FEATURED_HEAT);
-    const colorOf =
-      scale.mode === 'plain' ? () => bright : routeColorer(scale, workouts[index].type);
-    trails.set(index, createTrail(shown, patch, colorOf));
-  });
+  const ground = await heatGround(
+    subject,
+    workouts,
+    { patch, basemapPixelRatio: 2 },
+    ({ index, shown }) => {
+      if (!featured.has(index)) return;
+      const bright = heatColor(scale.palette, FEATURED_HEAT);
+      const colorOf =
+        scale.mode === 'plain' ? () => bright : routeColorer(scale, workouts[index].type);
+      trails.set(index, createTrail(shown, patch, colorOf));
+    },
+  );
   return {
     patch,
     ground,

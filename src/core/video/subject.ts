@@ -1,5 +1,5 @@
 import type { Viewport } from '../heat/camera';
-import type { ColorScale } from '../heat/colors';
+import { heatColor, type ColorScale } from '../heat/colors';
 import { decodeTrack, type TrackLine } from '../heat/track';
 import type { Format } from '../library/format';
 import { zoneCircles, type Circle } from '../privacy/clip';
@@ -19,7 +19,7 @@ export interface Subject {
   format: Format;
   readTracks(ids: string[]): Promise<Map<string, Uint8Array>>;
   readRoute(workout: Workout): Promise<MeasuredRoute | null>;
-  snapshotBasemap(viewport: Viewport): Promise<Uint8Array>;
+  snapshotBasemap(viewport: Viewport, pixelRatio: number): Promise<Uint8Array>;
   /** Called often during long work. Lets the screen update, and rejects to stop the work. */
   breathe(): Promise<void>;
 }
@@ -42,6 +42,8 @@ const BATCH = 100;
 export const zonesOf = ({ privacy }: Subject): Zone[] => (privacy ? activeZones(privacy) : []);
 export const circlesOf = (subject: Subject): Circle[] => zoneCircles(zonesOf(subject));
 export const hideOf = ({ privacy }: Subject): Hide => (privacy ? createHide(privacy) : hideNothing);
+
+export const tintOf = ({ scale }: Subject) => heatColor(scale.palette, 0.05);
 
 export const shownShare = ({ whole, shown }: ReadRoute) =>
   linesLength(shown) / linesLength(whole) || 0;

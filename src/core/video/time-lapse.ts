@@ -2,7 +2,7 @@ import { datesOf, legendOf, runningFigures } from './figures';
 import type { DrawnTrail, Storyboard } from './frame';
 import { pointOnGround } from './ground';
 import { FRAMES, type Layout, type Rect } from './layout';
-import { fitShot, Lens, mixShots, type Shot } from './lens';
+import { bestBearing, fitShot, Lens, mixShots, type Shot } from './lens';
 import { clamp, cruise, easeInOut, mix, ramp } from './motion';
 import type { PlacedPhoto } from './photos';
 import { placePolaroids, type Cue } from './polaroids';
@@ -17,6 +17,8 @@ export interface FilmedChapter {
 }
 
 const CUT_FRAMES = 6;
+const PITCH = { first: 0.95, last: 0.5 };
+const SWING = 0.6;
 /** With fewer routes than this, the camera keeps all of them in view. */
 const ENOUGH_TO_FLY_INTO = 12;
 
@@ -47,7 +49,7 @@ export function timeLapse(
   });
   const polaroids = placePolaroids(cues, layout);
 
-  const figuresAfter = runningFigures(shown, subject.format);
+  const figuresAfter = runningFigures(shown, subject.workouts, subject.format);
   const totals = figuresAfter(shown.length);
   const legend = legendOf(subject.scale);
   const dates = datesOf(workouts, subject.format);
@@ -99,8 +101,9 @@ function planShots({ schedule, scene }: FilmedChapter, stage: Rect): Shot[] {
   const frames = schedule.end - schedule.start;
   // A short chapter gets a short move, not a fast one.
   const travel = Math.min(1, frames / 300);
-  const last = fitShot(scene.spots, stage, 0.05, 0.5);
-  const low = fitShot(scene.spots, stage, -0.55, 0.95);
+  const bearing = bestBearing(scene.spots, stage, PITCH.last);
+  const last = fitShot(scene.spots, stage, bearing, PITCH.last);
+  const low = fitShot(scene.spots, stage, bearing + (bearing < 0 ? SWING : -SWING), PITCH.first);
   const first =
     scene.routes < ENOUGH_TO_FLY_INTO ? low : { ...low, ...scene.busiest, scale: last.scale * 2 };
   return Array.from({ length: frames }, (_, frame) => {

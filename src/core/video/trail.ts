@@ -1,3 +1,4 @@
+import type { Line } from '../heat/lines';
 import type { TrackLine } from '../heat/track';
 import { circleLine, valueAt, type Circle } from '../privacy/clip';
 import { indexAt } from '../route/series';
@@ -48,37 +49,39 @@ export function spotAt({ x, y, z }: Trail, index: number): Spot {
   return { x: valueAt(x, index), y: valueAt(y, index), z: valueAt(z, index) };
 }
 
-/** A vertex in the picture, and the ground beneath it. */
-interface Post {
-  top: Point;
-  foot: Point;
+/** An unbroken run of one colour in the picture, and the ground beneath it. */
+export interface Run {
+  top: Line;
+  foot: Line;
 }
 
-/** Edges that follow one another share a post. */
-export type Edge = [from: Post, to: Post];
-
 /** The trail between two fractional vertex indexes, as the lens sees it. */
-export function edgesByColor(trail: Trail, lens: Lens, from: number, to: number) {
-  const postAt = (index: number): Post | null => {
-    const spot = spotAt(trail, index);
-    const top = lens.pointOf(spot);
-    const foot = spot.z === 0 ? top : lens.pointOf({ ...spot, z: 0 });
-    return top && foot && { top, foot };
+export function runsByColor(trail: Trail, lens: Lens, from: number, to: number) {
+  const byColor = new Map<string, Run[]>();
+  const extend = (run: Run, index: number) => {
+    const [x, y] = [valueAt(trail.x, index), valueAt(trail.y, index)];
+    if (!lens.project(x, y, valueAt(trail.z, index))) return false;
+    run.top.x.push(lens.x);
+    run.top.y.push(lens.y);
+    lens.project(x, y, 0);
+    run.foot.x.push(lens.x);
+    run.foot.y.push(lens.y);
+    return true;
   };
-  const all: Edge[] = [];
-  const byColor = new Map<string, Edge[]>();
-  let previous = from < to ? postAt(from) : null;
+  let run: Run | null = null;
   for (let i = Math.floor(from) + 1; from < to && i <= Math.ceil(to); i++) {
-    const post = postAt(Math.min(i, to));
     const color = trail.color[i];
-    if (previous && post && color !== null) {
-      const edge: Edge = [previous, post];
-      all.push(edge);
-      if (!byColor.get(color)?.push(edge)) byColor.set(color, [edge]);
+    if (color !== trail.color[i - 1]) run = null;
+    if (color === null) continue;
+    if (!run) {
+      const started = { top: { x: [], y: [] }, foot: { x: [], y: [] } };
+      if (!extend(started, Math.max(from, i - 1))) continue;
+      run = started;
+      if (!byColor.get(color)?.push(run)) byColor.set(color, [run]);
     }
-    previous = post;
+    if (!extend(run, Math.min(i, to))) run = null;
   }
-  return { all, byColor };
+  return byColor;
 }
 
 /** The point of the trail nearest to a point of the ground, and how far along it is. */

@@ -22,7 +22,7 @@ import { useJob } from './useJob';
 import { useRender } from './useRender';
 import { loadStudio } from './useSubject';
 
-const TITLE = 'Create video';
+const TITLE = 'Create Video';
 const FORMATS = [
   { value: 'story', label: 'Story 9:16' },
   { value: 'post', label: 'Post 4:5' },

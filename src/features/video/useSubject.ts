@@ -3,7 +3,6 @@ import type { ColorScale } from '@/core/heat/colors';
 import { interruptible } from '@/core/importing/interruption';
 import { createPause } from '@/core/time-slices';
 import type { Subject } from '@/core/video/subject';
-import { GROUND_PIXEL_RATIO } from '@/core/video/ground';
 import type { Workout } from '@/core/workout/workout';
 import { yieldToUi } from '@/platform/background';
 import { snapshotBasemap } from '@/platform/map-view';
@@ -39,8 +38,8 @@ export function useSubject(workouts: Workout[], scale: ColorScale, showEverythin
         format,
         readTracks: async (ids) => (await openStore()).readTracks(ids),
         readRoute: loadRoute,
-        snapshotBasemap: (viewport) =>
-          snapshotBasemap({ mapStyle, viewport, pixelRatio: GROUND_PIXEL_RATIO }),
+        snapshotBasemap: (viewport, pixelRatio) =>
+          snapshotBasemap({ mapStyle, viewport, pixelRatio }),
         breathe: interruptible(createPause(yieldToUi, SLICE_MS), signal),
       };
     };

@@ -1,14 +1,21 @@
 import type { SkCanvas, SkImage, SkPaint, SkShader } from '@shopify/react-native-skia';
 import {
+  BlendMode,
   FilterMode,
   MipmapMode,
   PaintStyle,
   StrokeCap,
   StrokeJoin,
   TileMode,
+  VertexMode,
 } from '@shopify/react-native-skia/lib/module/skia/types';
+import type { Line } from '@/core/heat/lines';
 import type { Point, Rect } from '@/core/video/layout';
+import { ribbonOf, type Ribbon } from '@/core/video/ribbon';
 import type { SkiaApi } from '@/platform/skia/types';
+
+/** The soft edge of a line. */
+const FEATHER = 1.5;
 
 interface Disposable {
   dispose(): void;
@@ -60,10 +67,40 @@ export class Brushes {
     return this.stroker;
   }
 
-  verticalFade(fromY: number, toY: number, fade: Fade): SkPaint {
-    const [from, to] = [fromY, toY].map((y) => ({ x: 0, y }));
+  /** Triangles whose `across` values run down a fade, from 0 to 1. */
+  strip(canvas: SkCanvas, { corners, across }: Ribbon, fade: Fade, stops?: number[]): void {
+    if (corners.length === 0) return;
+    const { skia } = this;
+    const [from, to] = [0, 1].map((y) => ({ x: 0, y }));
     const colors = this.stops(fade);
-    return this.shaded(this.skia.Shader.MakeLinearGradient(from, to, colors, null, TileMode.Clamp));
+    const shader = skia.Shader.MakeLinearGradient(from, to, colors, stops ?? null, TileMode.Clamp);
+    const vertices = this.forNow(skia.MakeVertices(VertexMode.TriangleStrip, corners, across));
+    canvas.drawVertices(vertices, BlendMode.Modulate, this.shaded(shader));
+  }
+
+  lines(canvas: SkCanvas, lines: Line[], color: string, width: number, opacity = 1): void {
+    const feather = Math.min(0.49, FEATHER / (width + FEATHER));
+    const fade: Fade = [color, [0, opacity, opacity, 0]];
+    this.strip(canvas, ribbonOf(lines, width + FEATHER), fade, [0, feather, 1 - feather, 1]);
+  }
+
+  /** With hard edges, which is the cheapest thing to draw and leaves no seam between two. */
+  block(canvas: SkCanvas, rect: Rect, color: string, opacity: number): void {
+    const paint = this.fill(color, opacity);
+    paint.setAntiAlias(false);
+    canvas.drawRect(rect, paint);
+    paint.setAntiAlias(true);
+  }
+
+  /** Replaces what is under it, which saves reading it. */
+  cover(canvas: SkCanvas, image: SkImage, size: number): void {
+    const paint = this.forNow(this.skia.Paint());
+    paint.setAntiAlias(false);
+    paint.setBlendMode(BlendMode.Src);
+    canvas.save();
+    canvas.scale(size / image.width(), size / image.height());
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.None, paint);
+    canvas.restore();
   }
 
   radialFade(centre: Point, radius: number, fade: Fade): SkPaint {

@@ -1,12 +1,18 @@
-import type { SkCanvas, SkImage, SkSurface } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage, SkPaint, SkSurface } from '@shopify/react-native-skia';
 import { GROUND_SIZE, type Ground, type GroundPiece } from '@/core/video/ground';
+import { mix } from '@/core/video/motion';
 import type { Stage } from '@/platform/skia/types';
 import { DARK } from '@/ui/theme';
 import type { Brushes } from './brushes';
 
-export const WHOLE_GROUND = { x: 0, y: 0, width: GROUND_SIZE, height: GROUND_SIZE };
+const WHOLE_GROUND = { x: 0, y: 0, width: GROUND_SIZE, height: GROUND_SIZE };
 
+const GHOST = '#474056';
 const GRID_STEP = 96;
+const ORIGIN = { x: 0, y: 0 };
+const TINT = [0.17, 0.16, 0.14, 0.12, 0.1];
+const EDGE_FADE = [0, 0, 0, 0, 0, 0, 0, 0.12, 0.4, 0.78, 1];
+const GLOW = { fromLayer: 2, radius: 44, spacing: 22, fade: [0.075, 0.05, 0.02, 0.006, 0] };
 
 export interface GroundLook {
   pixels: number;
@@ -20,6 +26,7 @@ export class GroundTexture {
   private readonly layer: SkSurface;
   private readonly bare: SkImage;
   private piecesDrawn = 0;
+  private toNextDab = 0;
 
   constructor(
     stage: Stage,
@@ -31,16 +38,14 @@ export class GroundTexture {
     const canvas = this.layer.getCanvas();
     canvas.scale(pixels / GROUND_SIZE, pixels / GROUND_SIZE);
     const basemap = brushes.forNow(brushes.decode(stage.skia.Data.fromBytes(ground.basemap)));
-    canvas.clear(stage.skia.Color(DARK.ground));
-    brushes.image(canvas, basemap, WHOLE_GROUND);
-    canvas.drawPaint(brushes.fill('#000000', 1 - brightness));
+    brushes.cover(canvas, basemap, GROUND_SIZE);
+    brushes.block(canvas, WHOLE_GROUND, '#000000', 1 - brightness);
     if (flownOver) {
       this.drawGrid(canvas);
+      this.drawLight(stage, canvas);
       // The roads to come, so that the first frame already shows a shape.
-      for (const piece of ground.pieces) {
-        if (piece.layer === 0) this.drawPiece(canvas, { ...piece, color: DARK.rule, width: 3 });
-      }
-      this.fadeEdge(canvas);
+      const roads = ground.pieces.filter(({ layer }) => layer === 0);
+      brushes.lines(canvas, roads, GHOST, 3);
     }
     this.bare = this.layer.makeImageSnapshot();
   }
@@ -50,13 +55,14 @@ export class GroundTexture {
     const { pieces } = this.ground;
     const canvas = this.layer.getCanvas();
     if (this.piecesDrawn > 0 && pieces[this.piecesDrawn - 1].route >= routes) {
-      this.brushes.image(canvas, this.bare, WHOLE_GROUND);
+      this.brushes.cover(canvas, this.bare, GROUND_SIZE);
       this.piecesDrawn = 0;
     }
     const from = this.piecesDrawn;
     while (pieces[this.piecesDrawn]?.route < routes) this.piecesDrawn++;
     const added = pieces.slice(from, this.piecesDrawn).sort((a, b) => a.layer - b.layer);
-    for (const piece of added) this.drawPiece(canvas, piece);
+    this.drawGlow(canvas, added);
+    this.drawPieces(canvas, added);
     this.layer.flush();
     return this.layer.makeImageSnapshot();
   }
@@ -66,27 +72,54 @@ export class GroundTexture {
     this.layer.dispose();
   }
 
-  private drawPiece(canvas: SkCanvas, { x, y, color, width }: GroundPiece): void {
-    const path = this.brushes.path((builder) => {
-      builder.moveTo(x[0], y[0]);
-      for (let i = 1; i < x.length; i++) builder.lineTo(x[i], y[i]);
-    });
-    canvas.drawPath(path, this.brushes.stroke(color, width));
-  }
-
-  private drawGrid(canvas: SkCanvas): void {
-    const paint = this.brushes.fill(DARK.muted, 0.075);
-    for (let at = GRID_STEP; at < GROUND_SIZE; at += GRID_STEP) {
-      canvas.drawRect({ ...WHOLE_GROUND, x: at - 1, width: 2 }, paint);
-      canvas.drawRect({ ...WHOLE_GROUND, y: at - 1, height: 2 }, paint);
+  private drawPieces(canvas: SkCanvas, pieces: GroundPiece[]): void {
+    for (let from = 0, to = 0; from < pieces.length; from = to) {
+      const { color, width } = pieces[from];
+      while (pieces[to]?.color === color) to++;
+      this.brushes.lines(canvas, pieces.slice(from, to), color, width);
     }
   }
 
-  private fadeEdge(canvas: SkCanvas): void {
-    const radius = GROUND_SIZE / 2;
-    const opacities = [0, 0, 0, 0, 0, 0, 0, 0.15, 0.45, 0.8, 1];
-    canvas.drawPaint(
-      this.brushes.radialFade({ x: radius, y: radius }, radius, [DARK.ground, opacities]),
-    );
+  private drawGrid(canvas: SkCanvas): void {
+    for (let at = GRID_STEP; at < GROUND_SIZE; at += GRID_STEP) {
+      this.brushes.block(canvas, { ...WHOLE_GROUND, x: at - 1, width: 2 }, DARK.muted, 0.09);
+      this.brushes.block(canvas, { ...WHOLE_GROUND, y: at - 1, height: 2 }, DARK.muted, 0.09);
+    }
+  }
+
+  /** A pool of light that fades to ink at the edge, painted small since it has no detail. */
+  private drawLight(stage: Stage, canvas: SkCanvas): void {
+    const { brushes } = this;
+    const radius = 192;
+    const middle = { x: radius, y: radius };
+    const light = brushes.forNow(stage.createLayer(2 * radius, 2 * radius));
+    const small = light.getCanvas();
+    small.clear(stage.skia.Color('transparent'));
+    small.drawPaint(brushes.radialFade(middle, radius, [this.ground.tint, TINT]));
+    small.drawPaint(brushes.radialFade(middle, radius, [DARK.ground, EDGE_FADE]));
+    light.flush();
+    brushes.image(canvas, brushes.forNow(light.makeImageSnapshot()), WHOLE_GROUND);
+  }
+
+  /** Soft dabs along a much-used road, which add up to a glow. */
+  private drawGlow(canvas: SkCanvas, pieces: GroundPiece[]): void {
+    const dabs = new Map<string, SkPaint>();
+    for (const { x, y, color, layer } of pieces) {
+      if (layer < GLOW.fromLayer) continue;
+      const dab =
+        dabs.get(color) ?? this.brushes.radialFade(ORIGIN, GLOW.radius, [color, GLOW.fade]);
+      dabs.set(color, dab);
+      for (let i = 1; i < x.length; i++) {
+        const length = Math.hypot(x[i] - x[i - 1], y[i] - y[i - 1]);
+        for (; this.toNextDab < length; this.toNextDab += GLOW.spacing) {
+          const share = this.toNextDab / length;
+          canvas.save();
+          canvas.translate(mix(x[i - 1], x[i], share), mix(y[i - 1], y[i], share));
+          canvas.drawCircle(0, 0, GLOW.radius, dab);
+          canvas.restore();
+        }
+        this.toNextDab -= length;
+      }
+    }
   }
 }

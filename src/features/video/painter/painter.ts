@@ -1,13 +1,15 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import type { Frame } from '@/core/video/frame';
 import { GROUND_SIZE } from '@/core/video/ground';
+import type { Layout } from '@/core/video/layout';
 import { Lens } from '@/core/video/lens';
+import { easeInOut, mix } from '@/core/video/motion';
 import type { Photo } from '@/core/video/photos';
 import type { Stage } from '@/platform/skia/types';
 import { DARK } from '@/ui/theme';
 import { Brushes } from './brushes';
 import { drawCaptions, type Words } from './captions';
-import { GroundTexture, WHOLE_GROUND } from './ground-texture';
+import { GroundTexture } from './ground-texture';
 import { Lettering, type FontFiles } from './lettering';
 import { drawPin, drawPolaroid } from './polaroids';
 import { drawEnds, drawHidden, drawRelief, drawTrail } from './trails';
@@ -19,7 +21,7 @@ export interface PainterOptions {
   preview: boolean;
 }
 
-const SHADE = [1, 0.93, 0.72, 0.4, 0.12, 0];
+const SHADE_STRIPS = 64;
 
 /** Paints every preview, video frame and poster, on both platforms. */
 export class Painter {
@@ -71,7 +73,7 @@ export class Painter {
     const lens = new Lens(frame.shot, layout.stage);
     canvas.save();
     canvas.concat(lens.matrix);
-    brushes.image(canvas, ground, WHOLE_GROUND);
+    brushes.cover(canvas, ground, GROUND_SIZE);
     canvas.restore();
 
     const easel = { canvas, brushes, lens };
@@ -82,13 +84,24 @@ export class Painter {
       if (frame.relief) drawEnds(easel, trail);
     }
 
-    for (const [dark, clear] of layout.shades) {
-      const [top, bottom] = dark < clear ? [0, clear] : [clear, layout.height];
-      const band = { x: 0, y: top, width: layout.width, height: bottom - top };
-      const opacities = SHADE.map((opacity) => opacity * layout.shadeOpacity);
-      canvas.drawRect(band, brushes.verticalFade(dark, clear, [DARK.ground, opacities]));
-    }
+    this.paintShades(layout);
     if (frame.light < 1) canvas.drawPaint(brushes.fill(DARK.ground, 1 - frame.light));
+  }
+
+  /** In flat strips: a gradient over so many pixels is slow where the graphics are in software. */
+  private paintShades({ shades, shadeOpacity, width, height }: Layout): void {
+    const canvas = this.stage.surface.getCanvas();
+    const shade = (from: number, to: number, share: number) => {
+      const strip = { x: 0, y: Math.min(from, to), width, height: Math.abs(to - from) };
+      this.brushes.block(canvas, strip, DARK.ground, shadeOpacity * share);
+    };
+    for (const [dark, clear] of shades) {
+      shade(dark < clear ? 0 : height, dark, 1);
+      for (let strip = 0; strip < SHADE_STRIPS; strip++) {
+        const [from, to] = [strip / SHADE_STRIPS, (strip + 1) / SHADE_STRIPS];
+        shade(mix(dark, clear, from), mix(dark, clear, to), easeInOut(1 - from));
+      }
+    }
   }
 
   private textureOf({ ground, shot }: Frame): GroundTexture {

@@ -1,9 +1,8 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
-import { BlendMode, VertexMode } from '@shopify/react-native-skia/lib/module/skia/types';
 import type { DrawnTrail } from '@/core/video/frame';
-import type { Point } from '@/core/video/layout';
 import type { Lens } from '@/core/video/lens';
-import { edgesByColor, headIndex, spotAt, type Edge, type Trail } from '@/core/video/trail';
+import { wallOf } from '@/core/video/ribbon';
+import { headIndex, runsByColor, spotAt, type Run, type Trail } from '@/core/video/trail';
 import { DARK } from '@/ui/theme';
 import type { Brushes } from './brushes';
 
@@ -13,54 +12,24 @@ export interface Easel {
   lens: Lens;
 }
 
-/** For a wall's two triangles: how far down its fade each corner is. */
-const WALL_FADE: Point[] = [
-  [0, 0],
-  [1, 0],
-  [0, 1],
-  [1, 0],
-  [1, 1],
-  [0, 1],
-].map(([x, y]) => ({ x, y }));
-
-function pathOf({ brushes }: Easel, edges: Edge[], level: 'top' | 'foot') {
-  return brushes.path((builder) => {
-    let last = null;
-    for (const [from, to] of edges) {
-      if (from !== last) builder.moveTo(from[level].x, from[level].y);
-      builder.lineTo(to[level].x, to[level].y);
-      last = to;
-    }
-  });
-}
-
-function drawWall({ canvas, brushes }: Easel, edges: Edge[], color: string, opacity: number) {
-  const corners = edges.flatMap(([a, b]) => [a.top, b.top, a.foot, b.top, b.foot, a.foot]);
-  const fade = edges.flatMap(() => WALL_FADE);
-  const wall = brushes.forNow(brushes.skia.MakeVertices(VertexMode.Triangles, corners, fade));
-  const paint = brushes.verticalFade(0, 1, [color, [opacity, opacity * 0.45, opacity * 0.16]]);
-  canvas.drawVertices(wall, BlendMode.Modulate, paint);
-}
+const topsOf = (runs: Run[]) => runs.map(({ top }) => top);
 
 /** The way ahead, and the wall that raises the line to its elevation. */
-export function drawRelief(easel: Easel, { trail, progress }: DrawnTrail): void {
-  const { canvas, brushes, lens } = easel;
+export function drawRelief({ canvas, brushes, lens }: Easel, { trail, progress }: DrawnTrail) {
   const head = headIndex(trail, progress);
-  const ahead = edgesByColor(trail, lens, head, trail.x.length - 1).all;
-  if (ahead.length > 0) {
-    drawWall(easel, ahead, DARK.muted, 0.13);
-    canvas.drawPath(pathOf(easel, ahead, 'top'), brushes.stroke(DARK.muted, 3, 0.6));
-  }
-  for (const [color, edges] of edgesByColor(trail, lens, 0, head).byColor) {
-    drawWall(easel, edges, color, 0.6);
+  const ahead = [...runsByColor(trail, lens, head, trail.x.length - 1).values()].flat();
+  brushes.strip(canvas, wallOf(ahead), [DARK.muted, [0.16, 0.03]]);
+  brushes.lines(canvas, topsOf(ahead), DARK.muted, 3, 0.75);
+  for (const [color, runs] of runsByColor(trail, lens, 0, head)) {
+    brushes.strip(canvas, wallOf(runs), [color, [0.5, 0.08]]);
   }
 }
 
 export function drawTrail(easel: Easel, { trail, progress, opacity, width, head }: DrawnTrail) {
   const { canvas, brushes, lens } = easel;
   const index = headIndex(trail, progress);
-  for (const [color, edges] of edgesByColor(trail, lens, 0, index).byColor) {
-    canvas.drawPath(pathOf(easel, edges, 'top'), brushes.stroke(color, width, opacity));
+  for (const [color, runs] of runsByColor(trail, lens, 0, index)) {
+    brushes.lines(canvas, topsOf(runs), color, width, opacity);
   }
   const point = lens.pointOf(spotAt(trail, index));
   if (!point || head <= 0) return;
@@ -83,12 +52,17 @@ export function drawEnds({ canvas, brushes, lens }: Easel, { trail, progress, wi
   }
 }
 
-export function drawHidden(easel: Easel, outlines: Trail[]): void {
-  const { canvas, brushes, lens } = easel;
+export function drawHidden({ canvas, brushes, lens }: Easel, outlines: Trail[]): void {
   const dashes = brushes.forNow(brushes.stroke(DARK.text, 3, 0.75).copy());
   dashes.setPathEffect(brushes.forNow(brushes.skia.PathEffect.MakeDash([5, 10])));
   for (const outline of outlines) {
-    const { all } = edgesByColor(outline, lens, 0, outline.x.length - 1);
-    canvas.drawPath(pathOf(easel, all, 'foot'), dashes);
+    const runs = [...runsByColor(outline, lens, 0, outline.x.length - 1).values()].flat();
+    const path = brushes.path((builder) => {
+      for (const { x, y } of topsOf(runs)) {
+        builder.moveTo(x[0], y[0]);
+        for (let i = 1; i < x.length; i++) builder.lineTo(x[i], y[i]);
+      }
+    });
+    canvas.drawPath(path, dashes);
   }
 }
