@@ -15,7 +15,9 @@ export function ImportStatus() {
   const { progress, report } = useImport();
   const isSample = useLibrary((library) => library.workouts[0]?.recorded.origin === 'sample');
   if (progress) return <Progress {...progress} />;
-  if (report) return <Report report={report} />;
+  // The sample's label says more than a report with nothing to explain.
+  if (report && (!isSample || report.failure || report.skipped.length > 0))
+    return <Report report={report} />;
   if (!isSample) return null;
   return (
     <Banner message="This is a sample history" action={{ label: 'Remove', run: removeSample }} />

@@ -6,16 +6,18 @@ import { HealthExplainer } from '@/features/health/HealthExplainer';
 import { ImportButtons } from '@/features/importing/ImportButtons';
 import { ImportStatus } from '@/features/importing/ImportStatus';
 import { pickFolder } from '@/platform/files';
-import { canUseHealth, connectHealth } from '@/state/health';
+import { canUseHealth, connectHealth, useHealth } from '@/state/health';
 import { setPreferences } from '@/state/preferences';
 import { importSample } from '@/state/sample';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 import { AlwaysDark, DARK, READING_WIDTH, SPACE, useWide } from '@/ui/theme';
+import { WelcomeArt } from './WelcomeArt';
 
 export function WelcomeScreen() {
-  const { top, bottom } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   const wide = useWide();
+  const explaining = useHealth(({ problem }) => problem === 'empty');
   return (
     <AlwaysDark value>
       <ScrollView
@@ -23,7 +25,8 @@ export function WelcomeScreen() {
         style={styles.page}
         contentContainerStyle={[styles.content, wide && styles.wide]}
       >
-        <View style={[styles.words, { paddingBottom: bottom + SPACE.s, paddingTop: top }]}>
+        <WelcomeArt />
+        <View style={[styles.words, wide && styles.wideWords, { paddingBottom: bottom + SPACE.s }]}>
           <Text role="heading" variant="hero">
             Every road{'\n'}
             <Text variant="hero" tone="accent">
@@ -40,7 +43,7 @@ export function WelcomeScreen() {
           <ImportStatus />
           <HealthExplainer />
           <View style={styles.ways}>
-            {canUseHealth && (
+            {canUseHealth && !explaining && (
               <Button
                 icon={HeartPulse}
                 label="Connect Health"
@@ -66,8 +69,9 @@ export function WelcomeScreen() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   page: { backgroundColor: DARK.ground },
-  content: { flexGrow: 1, justifyContent: 'flex-end' },
-  wide: { flexDirection: 'row-reverse', alignItems: 'center' },
+  content: { flexGrow: 1 },
+  wide: { flexDirection: 'row-reverse' },
+  wideWords: { padding: SPACE.xxl, paddingHorizontal: SPACE.xxl },
   words: {
     width: '100%',
     maxWidth: READING_WIDTH,

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { DropTarget } from '@/features/importing/DropTarget';
+import { prepareMap } from '@/features/map/prepare-map';
 import { offline } from '@/platform/offline';
 import { openLibrary, useLibrary } from '@/state/library';
 import { showNotice } from '@/state/notice';
@@ -21,8 +22,8 @@ export function RootLayout() {
   const status = useLibrary((library) => library.status);
   const error = useLibrary((library) => library.error);
 
-  useEffect(followPhone, []);
   useEffect(() => {
+    prepareMap();
     void openLibrary();
     offline.keepAvailable((run) =>
       showNotice({
@@ -31,6 +32,7 @@ export function RootLayout() {
         action: { label: 'Reload', run },
       }),
     );
+    return followPhone();
   }, []);
 
   if (status === 'loading' || (!fontsLoaded && !fontError)) return null;
