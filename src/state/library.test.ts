@@ -128,6 +128,7 @@ describe('analysis', () => {
 
     const damagedId = fresh[3].summary.id;
     expect(app.state().unreadable).toEqual([damagedId]);
+    expect(app.notice()).toMatch(/^One workout is damaged/);
     expect(app.currentSummaries().has(damagedId)).toBe(false);
     await app.put(fresh[3]);
     expect(app.state().unreadable).toEqual([]);

@@ -62,9 +62,11 @@ async function load(): Promise<void> {
   }
   loaded = true;
   publishLibrary();
-  if (contents.unreadable.size > 0) {
-    showNotice({ message: unreadableMessage(contents.unreadable.size), problem: true });
-  }
+  if (contents.unreadable.size > 0) announceUnreadable();
+}
+
+function announceUnreadable(): void {
+  showNotice({ message: unreadableMessage(contents.unreadable.size), problem: true });
 }
 
 /** Stores the change whole or rejects. The sample goes with the first real workout. */
@@ -181,9 +183,13 @@ export async function loadRoute(workout: Workout): Promise<MeasuredRoute | null>
   }
 }
 
+/** For damage that shows only when a route or track is read. */
 export function markUnreadable(ids: string[]): void {
+  const known = contents.unreadable.size;
   for (const id of ids) if (contents.summaries.has(id)) contents.unreadable.add(id);
+  if (contents.unreadable.size === known) return;
   publishLibrary();
+  announceUnreadable();
 }
 
 /** Deletes what is left of damaged workouts that cannot be shown, and stops warning of the rest. */

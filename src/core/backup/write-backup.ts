@@ -17,6 +17,7 @@ import { createZipWriter } from './zip-writer';
 
 /** Routes are packed into files of about this size, so that restoring holds one at a time. */
 const PACK_BYTES = 1 << 20;
+const READ_AHEAD = 32;
 
 interface Options {
   preferences: Preferences;
@@ -50,9 +51,9 @@ export async function writeBackup(store: Store, options: Options): Promise<strin
   const entries: (Entry & { gpx: string | null })[] = [];
   const total = summaries.reduce((sum, summary) => sum + effortOf(summary), 0);
   let done = 0;
-  for (const summary of summaries.sort(byStart)) {
+  for (const [summary, reading] of readAhead(store, summaries.sort(byStart))) {
     const { id, importedAt } = summary;
-    const route = await readSoundRoute(store, summary).catch(() => void damaged.add(id));
+    const route = await soundRoute(summary, reading).catch(() => void damaged.add(id));
     // Marked as partial, so that importing the original later replaces it.
     const lostRoute = route === undefined;
     const recorded = lostRoute ? { ...summary.recorded, partial: true } : summary.recorded;
@@ -77,8 +78,20 @@ export async function writeBackup(store: Store, options: Options): Promise<strin
 
 const effortOf = ({ route }: Summary) => 100 + (route?.points ?? 0);
 
-async function readSoundRoute(store: Store, { id, route }: Summary) {
-  const bytes = await store.readRoute(id);
+/** Asks for several routes at once, since waiting for each in turn is most of a quick backup. */
+function* readAhead(store: Store, summaries: Summary[]) {
+  for (let from = 0; from < summaries.length; from += READ_AHEAD) {
+    yield* summaries.slice(from, from + READ_AHEAD).map((summary) => {
+      const reading = store.readRoute(summary.id);
+      // A failure is dealt with when its turn comes.
+      reading.catch(() => {});
+      return [summary, reading] as const;
+    });
+  }
+}
+
+async function soundRoute({ route }: Summary, reading: Promise<Uint8Array | null>) {
+  const bytes = await reading;
   if (route && !bytes) throw new Error('The stored route is missing.');
   return bytes && { bytes, points: storedPoints(bytes) };
 }
