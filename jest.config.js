@@ -35,6 +35,8 @@ module.exports = {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@kingstinct/react-native-healthkit$': '<rootDir>/fakes/healthkit',
     '^(expo-iap|expo-sqlite)$': '<rootDir>/fakes/$1',
+    // Exported to `import` alone.
+    '^@zip.js/zip.js/lib/(.*)$': '<rootDir>/node_modules/@zip.js/zip.js/lib/$1',
   },
   transform: {
     '\\.[jt]sx?$': babel,

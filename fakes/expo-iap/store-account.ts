@@ -4,7 +4,7 @@ import identity from '../../identity.json';
 const DAY_MS = 24 * 3_600_000;
 
 export type Standing = 'none' | 'active' | 'cancelled' | 'grace' | 'expired' | 'refunded';
-export type SheetAnswer = 'buy' | 'cancel' | 'askToBuy';
+type SheetAnswer = 'buy' | 'cancel' | 'askToBuy';
 
 function newAccount() {
   return {

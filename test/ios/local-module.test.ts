@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import ts from 'typescript';
 import { expect, test } from 'vitest';
 import { Language, Parser } from 'web-tree-sitter';
@@ -7,9 +8,10 @@ import { filesUnder } from '../../scripts/files-under';
 
 // A parser checks Swift's syntax, not its types. Only Xcode can do that.
 
+const require = createRequire(import.meta.url);
 await Parser.init();
 const parser = new Parser().setLanguage(
-  await Language.load('node_modules/@repomix/tree-sitter-wasms/out/tree-sitter-swift.wasm'),
+  await Language.load(require.resolve('@repomix/tree-sitter-wasms/out/tree-sitter-swift.wasm')),
 );
 
 const files = filesUnder('modules/route-heatmap');

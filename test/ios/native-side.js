@@ -3,6 +3,21 @@ const { NativeModules } = require('react-native');
 
 globalThis.self ??= globalThis;
 
+// Node has these and the phone does not.
+for (const name of ['CompressionStream', 'DecompressionStream', 'BroadcastChannel', 'crypto']) {
+  globalThis[name] = undefined;
+}
+for (const name of [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+]) {
+  Intl[name] = undefined;
+}
+
 Object.assign(globalThis.expo.modules, {
   PrivateStorage: { storageDirectory: () => 'file:///phone/Application%20Support/RouteHeatmap/' },
   VideoEncoder: { start: jest.fn(), append: jest.fn(), finish: jest.fn(), cancel: jest.fn() },

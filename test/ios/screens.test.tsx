@@ -1,8 +1,11 @@
 // Every screen with the iOS files resolved: SQLite, Health, StoreKit, MapLibre and Skia adapters.
 import { fireEvent, screen } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { strToU8, zipSync } from 'fflate';
 import { Linking } from 'react-native';
+import { writeGpx } from '@/core/formats/writers/write-gpx';
 import { account } from '../../fakes/expo-iap/store-account';
 import { savedWorkoutOf } from '../../fakes/healthkit/from-recording';
 import { health, saveWorkout } from '../../fakes/healthkit/health-database';
@@ -10,6 +13,7 @@ import { health, saveWorkout } from '../../fakes/healthkit/health-database';
 import { recordingOf, routeOf, START } from '../routes';
 import { changeAppState, eventually, launch, nativeViews, open, standInForSkia } from './app';
 
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const DAY = 86_400_000;
@@ -125,4 +129,16 @@ test('Privacy zones lists the doorstep, and Poster reaches the share sheet', asy
   await press(/^Render/);
   await eventually(() => expect(shareAsync).toHaveBeenCalled());
   expect(shareAsync.mock.calls[0][0]).toMatch(/^file:.*\.png$/);
+});
+
+test('a zip from the document picker adds its ride, and not the one that Health gave', async () => {
+  const gpx = (start) => strToU8(writeGpx(recordingOf(routeOf(HILL, { start, everyS: 5 }))));
+  const zip = new File(Paths.cache, 'export.zip');
+  zip.write(zipSync({ 'twin.gpx': gpx(START), 'new.gpx': gpx(START - DAY) }));
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: zip.uri, name: zip.name }] });
+
+  await press('Settings', 'tab');
+  await press('Choose files');
+  await see(/^1 workout added/);
+  await eventually(() => expect(zip.exists).toBe(false));
 });

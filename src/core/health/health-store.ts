@@ -1,5 +1,5 @@
 /** A stretch of one activity: a whole workout, or one leg of a triathlon. */
-export interface HealthActivity {
+interface HealthActivity {
   /** HealthKit's HKWorkoutActivityType. */
   activityType: number;
   /** Epoch milliseconds. */
@@ -24,7 +24,7 @@ export interface HealthWorkout extends HealthActivity {
 }
 
 /** A negative speed or accuracy means that the value is not valid. */
-export interface HealthLocation {
+interface HealthLocation {
   date: Date;
   latitude: number;
   longitude: number;
@@ -40,7 +40,7 @@ export interface HealthRoute {
   HKMetadataKeySyncVersion?: number;
 }
 
-export interface HealthPage {
+interface HealthPage {
   workouts: HealthWorkout[];
   deleted: string[];
   anchor: string;

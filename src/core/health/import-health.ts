@@ -20,7 +20,7 @@ export type HealthProblem =
   | 'locked'
   | 'failed';
 
-export interface HealthResult {
+interface HealthResult {
   /** Null where there is nothing worth telling. */
   report: ImportReport | null;
   problem: HealthProblem | null;
@@ -29,7 +29,10 @@ export interface HealthResult {
 }
 
 /** Brings the library up to date with Health. Stopped at any moment, the next call carries on. */
-export async function importHealth(context: HealthContext, mode: HealthMode) {
+export async function importHealth(
+  context: HealthContext,
+  mode: HealthMode,
+): Promise<HealthResult> {
   const run: HealthImport = {
     ...context,
     checkpoint: readCheckpoint(await context.library.readValue(CHECKPOINT_KEY)),
@@ -53,12 +56,11 @@ export async function importHealth(context: HealthContext, mode: HealthMode) {
   if (whole && mode !== 'quiet' && routeless) problem = 'noRoutes';
 
   const worthTelling = run.added.size > 0 || (mode !== 'quiet' && (whole || run.signal.aborted));
-  const result: HealthResult = {
+  return {
     report: failure || (worthTelling && problem !== 'locked') ? reportOf(run, failure) : null,
     problem,
     missing: whole && mode === 'again' ? missingFrom(run) : [],
   };
-  return result;
 }
 
 async function runSteps(run: HealthImport, mode: HealthMode): Promise<void> {

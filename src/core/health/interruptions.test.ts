@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { deleteWorkout, health } from '../../../fakes/healthkit/health-database';
 import { DAY, newPhone, rideRoute, saveRide } from '../../../test/health';
@@ -12,7 +13,7 @@ let phone;
 let saved;
 
 /** Saved out of date order, as synced history is, with other sports and indoor workouts among them. */
-beforeEach(() => {
+function saveHistory() {
   phone = newPhone();
   saved = Array.from({ length: WORKOUTS }, (_, i) =>
     saveRide(
@@ -25,7 +26,7 @@ beforeEach(() => {
       4 + (i % 3),
     ),
   );
-});
+}
 
 afterEach(() => expect(health.undisposedProxies).toBe(0));
 
@@ -52,6 +53,8 @@ function atQuery(kind, n, action) {
 }
 
 describe('3,000 workouts', () => {
+  beforeEach(saveHistory);
+
   test('killed before the write of every batch, and of every 100th route', async () => {
     const killedAt = new Set();
     let [batches, routes] = [0, 0];
@@ -145,4 +148,42 @@ describe('3,000 workouts', () => {
     await expectLibraryToMatchHealth();
     expect([...(await phone.store.readLibrary()).edits.keys()]).toEqual([late.uuid]);
   });
+});
+
+test('after any mix of changes and interrupted imports, one more import makes it right', async () => {
+  const step = fc.record({
+    saves: fc.nat(70),
+    deletes: fc.array(fc.nat(), { maxLength: 4 }),
+    mode: fc.constantFrom('quiet', 'asked', 'again'),
+    mishap: fc.constantFrom('lock', 'revoke', 'cancel', 'kill'),
+    afterQueries: fc.oneof(fc.nat(6), fc.nat(150)),
+  });
+  const property = fc.asyncProperty(fc.array(step, { maxLength: 6 }), async (steps) => {
+    phone = newPhone();
+    let day = 0;
+    for (const { saves, deletes, mode, mishap, afterQueries } of steps) {
+      for (let i = 0; i < saves; i++) saveRide(START + day++ * DAY, {}, 4);
+      for (const n of deletes) {
+        const uuids = [...health.workouts.keys()];
+        if (uuids.length > 0) deleteWorkout(uuids[n % uuids.length]);
+      }
+      const signal = { aborted: false };
+      const strike = {
+        lock: () => (health.locked = true),
+        revoke: () => (health.access = 'denied'),
+        cancel: () => (signal.aborted = true),
+        kill: () => (phone.beforeCommit = () => expect.fail('Killed')),
+      }[mishap];
+      let queries = 0;
+      health.beforeQuery = () => queries++ === afterQueries && strike();
+      await phone.import(mode, signal);
+
+      Object.assign(health, { locked: false, access: 'granted', beforeQuery() {} });
+      phone.beforeCommit = () => {};
+      await phone.relaunch();
+    }
+    await phone.import();
+    await expectLibraryToMatchHealth();
+  });
+  await fc.assert(property, { seed: 4, numRuns: 30 });
 });

@@ -80,11 +80,11 @@ function Paywall() {
         )}
         {outcome && <Banner {...outcome} />}
         <Button label="Buy Pro" disabled={busy || !price} onPress={buy} />
-        <Button kind="secondary" label="Restore" disabled={busy} onPress={restore} />
         <Text variant="caption" tone="muted">
           Charged to your Apple Account. Renews automatically each year unless you cancel at least
           24 hours before the year ends. Manage or cancel at any time in Settings.
         </Text>
+        <Button kind="secondary" label="Restore" disabled={busy} onPress={restore} />
         <View style={styles.links}>
           {LEGAL_TEXTS.map((title) => (
             <Tappable key={title} style={styles.link} onPress={() => setLegal(title)}>
