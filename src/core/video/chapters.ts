@@ -20,8 +20,8 @@ export interface Chapter {
 const PARTS = 5;
 /** The camera leaves the busiest area only for a time in which it saw less than this share. */
 const STAY_SHARE = 0.2;
-/** An area reaches this many typical routes' extents from its centre. */
-const REACH_IN_ROUTES = 2.5;
+/** An area reaches this many long routes' extents from its centre. */
+const REACH_IN_ROUTES = 2;
 /** About 2 km. */
 const LEAST_REACH = 6e-5;
 const LEAST_SHARE_OF_TIME = 0.16;
@@ -37,7 +37,7 @@ export function planChapters(boxes: Box[], mustShow: number[]): Chapter[] {
     return { x: x - Math.floor(x), y: (top + bottom) / 2 };
   });
   const extents = Float64Array.from(boxes, ([l, t, r, b]) => Math.max(r - l, b - t)).sort();
-  const reach = Math.max(LEAST_REACH, REACH_IN_ROUTES * extents[Math.floor(boxes.length * 0.8)]);
+  const reach = Math.max(LEAST_REACH, REACH_IN_ROUTES * extents[Math.floor(boxes.length * 0.95)]);
   const areas: Area[] = [];
   const areaOf = (route: number) => {
     const known = areas.find(({ routes }) => routes.has(route));

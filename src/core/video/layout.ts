@@ -78,7 +78,7 @@ export const LAYOUTS: Record<VideoFormat | 'poster', Layout> = {
     height: 1350,
     tag: row(194, 44),
     title: row(246, 88),
-    figures: columns(row(342, 88), [1, 1, 1, 1]),
+    figures: columns(row(352, 84), [1, 1, 1, 1]),
     legend: row(444, 22, 420),
     credit: { x: 504, y: 446, width: 400, height: 18 },
     stage: { x: 70, y: 500, width: 940, height: 740 },

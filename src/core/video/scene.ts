@@ -39,7 +39,7 @@ export type Samples = Pick<TrackLine, 'x' | 'y'>;
 const GROUND_MARGIN = 2.1;
 const FEATURED_HEAT = 0.85;
 /** In a long history, this share of the distance may run out of the closing shot. */
-const FAR_SHARE = 0.035;
+const FAR_SHARE = 0.07;
 const LONG_HISTORY = 20;
 
 /** Evenly spaced points along a route's lines. */
@@ -66,17 +66,22 @@ export async function buildScene(subject: Subject, order: SceneOrder): Promise<S
   const step = Math.ceil(area.routes.size / 300);
   const points = [...area.routes]
     .filter((_, i) => i % step === 0)
-    .flatMap((route) => samples[route].x.map((x, i) => beside({ x, y: samples[route].y[i] })));
+    .flatMap((route) => {
+      const { x, y } = samples[route];
+      const weight = linesLength([{ x, y, value: [] }]);
+      return x.map((_, i) => ({ ...beside({ x: x[i], y: y[i] }), weight }));
+    });
 
   const middle = (axis: keyof Point) =>
     Float64Array.from(points, (point) => point[axis]).sort()[points.length >> 1];
   const busiest = { x: middle('x'), y: middle('y') };
   const away = ({ x, y }: Point) => (x - busiest.x) ** 2 + (y - busiest.y) ** 2;
-  const kept = area.routes.size < LONG_HISTORY ? 1 : 1 - FAR_SHARE;
-  const framed = points
-    .sort((a, b) => away(a) - away(b))
-    .slice(0, Math.ceil(points.length * kept))
-    .concat(pins.map(beside));
+  const total = points.reduce((sum, { weight }) => sum + weight, 0);
+  let toDrop = area.routes.size < LONG_HISTORY ? 0 : total * FAR_SHARE;
+  const framed = [
+    ...points.sort((a, b) => away(b) - away(a)).filter(({ weight }) => (toDrop -= weight) <= 0),
+    ...pins.map(beside),
+  ];
   const box = boxAround([{ x: framed.map(({ x }) => x), y: framed.map(({ y }) => y) }]);
   const patch = patchAround(box, GROUND_MARGIN);
 

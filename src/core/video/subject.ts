@@ -1,6 +1,7 @@
 import type { Viewport } from '../heat/camera';
 import { heatColor, type ColorScale } from '../heat/colors';
-import { decodeTrack, type TrackLine } from '../heat/track';
+import { intactLines } from '../heat/intact-lines';
+import type { TrackLine } from '../heat/track';
 import type { Format } from '../library/format';
 import { zoneCircles, type Circle } from '../privacy/clip';
 import { createHide, hideNothing, linesLength, type Hide } from '../privacy/hide';
@@ -62,7 +63,7 @@ export async function forEachRoute(
     for (const [offset, { id, start }] of batch.entries()) {
       const track = tracks.get(id);
       if (!track) continue;
-      const whole = decodeTrack(track, { zoom, mode: subject.scale.mode });
+      const whole = intactLines(track, { zoom, mode: subject.scale.mode });
       visit({ index: from + offset, whole, shown: hide(whole, start) });
       await subject.breathe();
     }

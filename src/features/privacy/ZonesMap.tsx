@@ -6,7 +6,7 @@ import { mercatorX, mercatorY } from '@/core/geo/mercator';
 import type { Position } from '@/core/geo/position';
 import { boxOf, pointsPerWorld, type Viewport } from '@/core/heat/camera';
 import { coordinatesOf } from '@/core/heat/lines';
-import { decodeTrack } from '@/core/heat/track';
+import { intactLines } from '@/core/heat/intact-lines';
 import { circleLine, zoneCircles } from '@/core/privacy/clip';
 import type { StoredZone } from '@/core/privacy/zones';
 import { touches } from '@/core/video/ground';
@@ -98,7 +98,7 @@ async function routesIn({ lat, lon, zoom, width, height }: Viewport, workouts: W
   return collection(
     [...tracks.values()].map((track) => ({
       type: 'MultiLineString',
-      coordinates: decodeTrack(track, { zoom }).map((line) => coordinatesOf(line, zoom)),
+      coordinates: intactLines(track, { zoom }).map((line) => coordinatesOf(line, zoom)),
     })),
   );
 }

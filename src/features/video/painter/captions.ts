@@ -24,9 +24,7 @@ export function drawCaptions(desk: Desk, frame: Frame, { title, credit }: Words)
   const { layout } = frame;
   drawTag(desk, frame.tag.toUpperCase(), layout.tag);
   drawTitle(desk, title.trim().toUpperCase(), layout.title);
-  frame.figures.forEach((figure, i) =>
-    drawFigure(desk, figure, frame.totals[i], layout.figures[i]),
-  );
+  drawFigures(desk, frame);
   if (frame.legend) drawLegend(desk, frame.legend, layout.legend);
   if (credit) {
     const { x, y, width, height } = layout.credit;
@@ -88,23 +86,35 @@ function drawTitle(desk: Desk, text: string, box: Rect): void {
   lettering.draw(canvas, line, box.x, baseline, style);
 }
 
-function drawFigure(desk: Desk, figure: Figure, total: Figure, box: Rect): void {
-  const { canvas, lettering } = desk;
-  const name = label(Math.min(24, box.height * 0.24));
-  lettering.draw(canvas, figure.label.toUpperCase(), box.x, box.y + name.size * 0.8, name);
+const figureType = (size: number): Record<'value' | 'unit', Lettered> => ({
+  value: { face: 'poster', size, color: DARK.text, tracking: -0.025 },
+  unit: { face: 'poster', size: size * 0.42, color: DARK.accent },
+});
 
-  const styles = (size: number): Lettered[] => [
-    { face: 'poster', size, color: DARK.text, tracking: -0.025 },
-    { face: 'poster', size: size * 0.42, color: DARK.accent },
-  ];
-  const unit = ` ${figure.unit.toUpperCase()}`.trimEnd();
-  const largest = (box.height - name.size) * 0.98;
-  const [value, small] = styles(largest);
-  const widest = Math.max(...[total, figure].map((shown) => lettering.width(shown.value, value)));
-  const size = largest * Math.min(1, box.width / (widest + lettering.width(unit, small)));
-  const baseline = box.y + name.size * 1.4 + largest * CAP_HEIGHT;
-  const end = lettering.draw(canvas, figure.value, box.x, baseline, styles(size)[0]);
-  lettering.draw(canvas, unit, end + size * 0.03, baseline, styles(size)[1]);
+const unitOf = ({ unit }: Figure) => ` ${unit.toUpperCase()}`.trimEnd();
+const labelSize = ({ height }: Rect) => Math.min(24, height * 0.24);
+
+function drawFigures({ canvas, lettering }: Desk, { figures, totals, layout }: Frame): void {
+  const boxes = layout.figures;
+  const sizes = figures.map((figure, i) => {
+    const largest = (boxes[i].height - labelSize(boxes[i])) * 0.92;
+    const type = figureType(largest);
+    const widths = [totals[i], figure].map(
+      (shown) =>
+        lettering.width(shown.value, type.value) + lettering.width(unitOf(shown), type.unit),
+    );
+    return largest * Math.min(1, boxes[i].width / Math.max(...widths));
+  });
+  figures.forEach((figure, i) => {
+    const { x, y } = boxes[i];
+    const name = label(labelSize(boxes[i]));
+    const size = Math.min(...sizes.filter((_, other) => boxes[other].y === y));
+    const type = figureType(size);
+    const baseline = y + name.size * 1.55 + size * CAP_HEIGHT;
+    lettering.draw(canvas, figure.label.toUpperCase(), x, y + name.size * 0.8, name);
+    const end = lettering.draw(canvas, figure.value, x, baseline, type.value);
+    lettering.draw(canvas, unitOf(figure), end + size * 0.03, baseline, type.unit);
+  });
 }
 
 function drawLegend(desk: Desk, { low, colors, high }: Legend, box: Rect): void {
