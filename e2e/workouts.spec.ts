@@ -9,16 +9,10 @@ test.use({ locale: 'en-IE' });
 
 const button = (page, name) => page.getByRole('button', { name });
 
-/** From top to bottom: the list reuses its rows, so their order in the document means nothing. */
-async function listed(page) {
-  const rows = await page.getByTestId('workout-row').evaluateAll((all) =>
-    all.map((row) => ({
-      top: row.getBoundingClientRect().top,
-      name: row.querySelector('[aria-label]').ariaLabel.split(',')[0],
-    })),
-  );
-  return rows.sort((a, b) => a.top - b.top).map(({ name }) => name);
-}
+const listed = (page) =>
+  page
+    .getByTestId('workout-row')
+    .evaluateAll((rows) => rows.map((row) => row.firstChild.ariaLabel.split(',')[0]));
 
 const expectListed = (page, names) => expect.poll(() => listed(page)).toEqual(names);
 
@@ -113,7 +107,7 @@ test('periods stop at the ends of the history, and a custom range survives a rel
 test.describe('in the United States', () => {
   test.use({ locale: 'en-US', timezoneId: 'America/Los_Angeles' });
 
-  test('weeks start on Sunday, and a long list draws only what is near the screen', async ({
+  test('weeks start on Sunday, and a long list draws little and keeps its place', async ({
     page,
   }) => {
     const days = Array.from({ length: 200 }, (_, day) => new Date(Date.UTC(2024, 0, 1 + day)));
@@ -127,7 +121,14 @@ test.describe('in the United States', () => {
       await page.mouse.wheel(0, 20_000);
       await expect(button(page, /^Walk 0,/)).toBeInViewport({ timeout: 1000 });
     }).toPass();
-    expect((await listed(page)).length).toBeLessThan(60);
+    const drawn = (await listed(page)).map((name) => Number(name.slice('Walk '.length)));
+    expect(drawn.length).toBeLessThan(60);
+    // Reused rows stay in reading order, for the keyboard and screen readers.
+    expect(drawn).toEqual([...drawn].sort((a, b) => b - a));
+
+    await button(page, /^Walk 3,/).click();
+    await button(page, 'Back').click();
+    await expect(button(page, /^Walk 3,/)).toBeInViewport();
 
     await choosePeriod(page, 'Week');
     await expect(button(page, 'Period: Jul 14 – Jul 20, 2024')).toBeVisible();

@@ -1,8 +1,9 @@
 import Heart from 'lucide-react-native/icons/heart';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Share from 'lucide-react-native/icons/share';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { listWorkouts, type Sort } from '@/core/library/workout-list';
+import type { Workout } from '@/core/workout/workout';
 import { FilteredPage } from '@/features/filters/FilteredPage';
 import { NoWorkouts } from '@/features/filters/NoWorkouts';
 import { useWhileFocused } from '@/features/filters/useWhileFocused';
@@ -15,8 +16,13 @@ import { ListControls } from './ListControls';
 import { WorkoutList } from './WorkoutList';
 
 export function WorkoutsScreen() {
-  const { workouts: filtered, range } = useWhileFocused(useFiltered());
-  const activities = usePreferences((preferences) => preferences.activities);
+  const { workouts, range } = useWhileFocused(useFiltered());
+  const activities = useWhileFocused(usePreferences((preferences) => preferences.activities));
+  return <Workouts filtered={workouts} selection={[range.from, range.to, activities].join()} />;
+}
+
+const Workouts = memo(function Workouts(props: { filtered: Workout[]; selection: string }) {
+  const { filtered, selection } = props;
   const favoritesOnly = usePreferences((preferences) => preferences.favoritesOnly);
   const [typed, setTyped] = useState('');
   const [sort, setSort] = useState<Sort>('date');
@@ -62,7 +68,7 @@ export function WorkoutsScreen() {
       <WorkoutList
         rows={rows}
         sort={sort}
-        selection={[range.from, range.to, activities].join()}
+        selection={selection}
         empty={empty}
         header={
           filtered.length === 0 ? null : (
@@ -79,4 +85,4 @@ export function WorkoutsScreen() {
       />
     </FilteredPage>
   );
-}
+});
