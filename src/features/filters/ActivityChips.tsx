@@ -34,7 +34,7 @@ export function ActivityChips() {
             style={styles.chip}
           >
             {chosen && <View style={[styles.block, { backgroundColor: colors.rule }]} />}
-            <Icon size={17} color={chosen ? colors.accent : colors.muted} />
+            <Icon size={16} color={chosen ? colors.accent : colors.muted} />
             <Text variant="tiny" tone={chosen ? 'text' : 'muted'} maxFontSizeMultiplier={1.3}>
               {LABELS[activity]}
             </Text>
@@ -46,7 +46,8 @@ export function ActivityChips() {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', paddingLeft: SPACE.xs },
-  chip: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 6 },
-  block: { position: 'absolute', top: 3, bottom: 3, left: 1, right: 1, zIndex: -1, ...SLANT },
+  // Tight where the period's arrows need the row, and roomier elsewhere.
+  chips: { flexDirection: 'row', flexGrow: 1, maxWidth: 216, paddingLeft: SPACE.xs },
+  chip: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 6 },
+  block: { position: 'absolute', top: 2, bottom: 2, left: 1, right: 1, zIndex: -1, ...SLANT },
 });

@@ -10,8 +10,10 @@ import { ResultRow } from './ResultRow';
 export function RecordsSection({ workouts }: { workouts: Workout[] }) {
   const format = useFormat();
   const records = recordsOf(workouts);
-  const paceLabel = ({ workout }: Best) =>
-    `Best ${records.paces.length > 1 ? SPORT_NAMES[workout.type].toLowerCase() : 'average'} pace`;
+  const paceLabel = ({ workout: { type } }: Best) => {
+    const kind = records.paces.length > 1 ? SPORT_NAMES[type].toLowerCase() : 'average';
+    return `Best ${kind} ${type === 'cycling' ? 'speed' : 'pace'}`;
+  };
   return (
     <Section title="Records">
       <RecordRow label="Longest distance" best={records.distanceM} write={format.distance} />
