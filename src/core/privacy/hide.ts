@@ -33,6 +33,21 @@ export function createHide(privacy: Privacy): Hide {
   };
 }
 
+/** The runs of edges that hiding removed or shortened. */
+export function leftOut(whole: TrackLine[], shown: TrackLine[]): TrackLine[] {
+  const kept = new Set(shown.flatMap(({ x, y }) => x.map((_, i) => `${x[i]} ${y[i]}`)));
+  return whole.flatMap((line) => {
+    const isKept = line.x.map((x, i) => kept.has(`${x} ${line.y[i]}`));
+    const runs = [];
+    for (let i = 1, from = 0; i <= isKept.length; i++) {
+      if (i < isKept.length && !(isKept[i] && isKept[i - 1])) continue;
+      if (i - from > 1) runs.push(sliceLine(line, from, i - 1));
+      from = i;
+    }
+    return runs;
+  });
+}
+
 /** On the Mercator unit square. */
 export function linesLength(lines: TrackLine[]): number {
   let length = 0;

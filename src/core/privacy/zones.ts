@@ -47,7 +47,7 @@ export type Random = () => number;
 
 const apartM = (a: Position, b: Position) => distanceM(a.lat, a.lon, b.lat, b.lon);
 const samePlace = (a: Position, b: Position) => apartM(a, b) < SAME_PLACE_M;
-const isInside = (zone: Zone, place: Position) => apartM(zone, place) <= zone.radiusM;
+export const isInside = (zone: Zone, place: Position) => apartM(zone, place) <= zone.radiusM;
 export const hidesWell = (zone: Zone, place: Position) =>
   apartM(zone, place) <= zone.radiusM - CLEARANCE_M;
 

@@ -9,8 +9,8 @@ import { clamp, cruise, easeInOut, ramp, smooth } from './motion';
 import type { PlacedPhoto } from './photos';
 import { placePolaroids } from './polaroids';
 import type { SoloRoute } from './solo-route';
-import { circlesOf, type Subject } from './subject';
-import { headIndex, nearestOn, spotAt, zoneOutlines, type Trail } from './trail';
+import type { Subject } from './subject';
+import { headIndex, nearestOn, spotAt, type Trail } from './trail';
 
 /** The first and last frame of each movement. */
 const DIVE = [0, 52] as const;
@@ -58,7 +58,6 @@ export function flyover(material: Material, layout: Layout, photos: PlacedPhoto[
     routesOnGround: 0,
     light: 1,
     relief: true,
-    hidden: [solo.hidden, ...zoneOutlines(circlesOf(subject), patch)],
     tag: `${SPORT_NAMES[workout.type]} · ${subject.format.date(workout.start)}`,
     totals: figuresAt(1),
     legend: legendOf(subject.scale),

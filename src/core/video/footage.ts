@@ -8,8 +8,16 @@ import type { PlacedPhoto } from './photos';
 import { buildScene, samplePoints, type Samples, type Scene } from './scene';
 import { scheduleOf } from './schedule';
 import { soloRoute } from './solo-route';
-import { forEachRoute, shownShare, tintOf, type ShownWorkout, type Subject } from './subject';
+import {
+  circlesOf,
+  forEachRoute,
+  shownShare,
+  tintOf,
+  type ShownWorkout,
+  type Subject,
+} from './subject';
 import { timeLapse } from './time-lapse';
+import { zoneOutlines } from './trail';
 
 /** The slow part of making a video, done once for whatever format and photos are then chosen. */
 export interface Footage {
@@ -39,7 +47,8 @@ async function soloFootage(subject: Subject, { workout }: ShownWorkout): Promise
   const solo = soloRoute(subject, workout, route);
   if (!solo) return null;
   const basemap = await subject.snapshotBasemap(viewportOf(solo.patch), GROUND_PIXEL_RATIO);
-  const ground = { basemap, tint: tintOf(subject), pieces: [] };
+  const hidden = [solo.hidden, ...zoneOutlines(circlesOf(subject), solo.patch)];
+  const ground = { basemap, tint: tintOf(subject), pieces: [], hidden };
   const material = { subject, workout, solo, ground };
   return {
     shownRoutes: 1,
@@ -49,6 +58,7 @@ async function soloFootage(subject: Subject, { workout }: ShownWorkout): Promise
 
 function manyFootage(subject: Subject, shown: ShownWorkout[], samples: Samples[]): Footage {
   const workouts = shown.map(({ workout }) => workout);
+  const lengths = shown.map(({ workout, share }) => workout.distanceM * share);
   const boxes = samples.map((points) => boxAround([points]));
 
   const film = async (photos: PlacedPhoto[]) => {
@@ -56,7 +66,7 @@ function manyFootage(subject: Subject, shown: ShownWorkout[], samples: Samples[]
     const schedules = planChapters(
       boxes,
       mustShow.filter((route) => route >= 0),
-    ).map((chapter) => scheduleOf(chapter, mustShow));
+    ).map((chapter) => scheduleOf(chapter, lengths, mustShow));
     const featured = new Set(schedules.flatMap((schedule) => schedule.featured));
     const scenes = new Map<Area, Scene>();
     const chapters = [];

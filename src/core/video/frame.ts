@@ -46,8 +46,6 @@ export interface Frame {
   /** Whether the trails stand on the ground as their own elevation profiles. */
   relief: boolean;
   trails: DrawnTrail[];
-  /** Outlines of what is left out. Only a preview draws them. */
-  hidden: Trail[];
   polaroids: Polaroid[];
   tag: string;
   figures: Figure[];

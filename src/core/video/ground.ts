@@ -3,6 +3,7 @@ import { MAX_ZOOM, type Viewport } from '../heat/camera';
 import type { Piece } from '../heat/heat-counter';
 import type { Box, TrackLine } from '../heat/track';
 import type { Point } from './layout';
+import type { Trail } from './trail';
 
 /** The ground is a square of map this many pixels wide, over which the camera moves. */
 export const GROUND_SIZE = 3072;
@@ -26,6 +27,8 @@ export interface Ground {
   tint: string;
   /** In route order. */
   pieces: GroundPiece[];
+  /** Outlines of what is left out. Only a preview draws them. */
+  hidden: Trail[];
 }
 
 /** `margin` is the ground's size as a multiple of the box's. */

@@ -1,5 +1,6 @@
 import { boxOf, viewBox } from '../heat/camera';
 import { HeatCounter } from '../heat/heat-counter';
+import { leftOut } from '../privacy/hide';
 import type { Workout } from '../workout/workout';
 import {
   GROUND_PIXEL_RATIO,
@@ -11,10 +12,13 @@ import {
   type GroundPiece,
   type Patch,
 } from './ground';
-import { forEachRoute, tintOf, type ReadRoute, type Subject } from './subject';
+import { circlesOf, forEachRoute, tintOf, type ReadRoute, type Subject } from './subject';
+import { outline, zoneOutlines } from './trail';
 
-/** Than on the map, since a video is compressed and watched at a glance. */
-const BOLDER = 1.2;
+export const FEW_ROUTES = 12;
+
+/** Lines are bolder than on the map, since a video is compressed and seen at a glance. */
+export const boldness = (routes: number) => (routes < FEW_ROUTES ? 2 : 1.25);
 
 /** The map's counted heat of what is shown. `visit` sees each route that comes near the patch. */
 export async function heatGround(
@@ -34,15 +38,17 @@ export async function heatGround(
   );
 
   const pieces: GroundPiece[] = [];
+  const hidden = zoneOutlines(circlesOf(subject), patch);
   const count = (read: ReadRoute) => {
     const route = near[read.index];
     visit({ ...read, index: route });
+    if (near.length < FEW_ROUTES) hidden.push(outline(leftOut(read.whole, read.shown), patch));
     const lines = read.shown.map((line) => {
       const turns = turnsTo(line.x[0], middle);
       return turns === 0 ? line : { ...line, x: line.x.map((x) => x + turns) };
     });
     for (const piece of counter.add(lines, workouts[route].type)) {
-      const width = piece.width * GROUND_PIXEL_RATIO * BOLDER;
+      const width = piece.width * GROUND_PIXEL_RATIO * boldness(near.length);
       pieces.push({ ...piece, ...lineOnGround(piece, patch), width, route });
     }
   };
@@ -56,5 +62,5 @@ export async function heatGround(
       count,
     ),
   ]);
-  return { basemap, tint: tintOf(subject), pieces };
+  return { basemap, tint: tintOf(subject), pieces, hidden };
 }

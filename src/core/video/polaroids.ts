@@ -1,5 +1,5 @@
 import type { Polaroid } from './frame';
-import { FRAMES, type Layout, type Point, type Rect } from './layout';
+import { centreOf, FRAMES, type Layout, type Point, type Rect } from './layout';
 import { clamp, easeOut, mix, ramp } from './motion';
 import type { Photo } from './photos';
 
@@ -55,7 +55,7 @@ export function placePolaroids(cues: Cue[], layout: Layout): Polaroid[][] {
         return [];
       }
       const size = easeOut(card.presence);
-      const box = resized(card.room, card.room.width * size);
+      const box = shrunkTowards(card.room, pin ?? centreOf(card.room), size);
       const tilt = TILTS[i % TILTS.length] * size;
       return [{ photo, box, tilt, pin: inView ? pin : null }];
     }),
@@ -74,6 +74,15 @@ function within(area: Rect, { x, y, width, height }: Rect): Rect {
     y: clamp(y, area.y, area.y + area.height - height),
     width,
     height,
+  };
+}
+
+function shrunkTowards({ x, y, width, height }: Rect, point: Point, size: number): Rect {
+  return {
+    x: mix(clamp(point.x, x, x + width), x, size),
+    y: mix(clamp(point.y, y, y + height), y, size),
+    width: width * size,
+    height: height * size,
   };
 }
 

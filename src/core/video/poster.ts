@@ -8,8 +8,7 @@ import type { Frame } from './frame';
 import { GROUND_PIXEL_RATIO, GROUND_SIZE, lineOnGround } from './ground';
 import { heatGround } from './heat-ground';
 import { LAYOUTS } from './layout';
-import { circlesOf, shownShare, zonesOf, type ShownWorkout, type Subject } from './subject';
-import { zoneOutlines } from './trail';
+import { shownShare, zonesOf, type ShownWorkout, type Subject } from './subject';
 
 export const POSTER_PIXELS = { width: 2400, height: 3200 };
 
@@ -56,7 +55,6 @@ export async function posterFrame(subject: Subject, view: Viewport): Promise<Fra
     light: 1,
     relief: false,
     trails: [],
-    hidden: zoneOutlines(circlesOf(subject), patch),
     polaroids: [],
     tag: datesOf(workouts, subject.format),
     figures: totals,

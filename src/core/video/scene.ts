@@ -8,8 +8,8 @@ import { heatGround } from './heat-ground';
 import type { Point } from './layout';
 import type { Spot } from './lens';
 import { mix } from './motion';
-import { circlesOf, type Subject } from './subject';
-import { createTrail, zoneOutlines, type Trail } from './trail';
+import type { Subject } from './subject';
+import { createTrail, type Trail } from './trail';
 
 /** One area, ready to be filmed. */
 export interface Scene {
@@ -21,7 +21,6 @@ export interface Scene {
   busiest: Point;
   /** Of the featured routes, by index. */
   trails: Map<number, Trail>;
-  zones: Trail[];
 }
 
 export interface SceneOrder {
@@ -39,7 +38,7 @@ export type Samples = Pick<TrackLine, 'x' | 'y'>;
 const GROUND_MARGIN = 2.1;
 const FEATURED_HEAT = 0.85;
 /** In a long history, this share of the distance may run out of the closing shot. */
-const FAR_SHARE = 0.07;
+const FAR_SHARE = 0.09;
 const LONG_HISTORY = 20;
 
 /** Evenly spaced points along a route's lines. */
@@ -106,6 +105,5 @@ export async function buildScene(subject: Subject, order: SceneOrder): Promise<S
     spots: framed.map((point) => ({ ...pointOnGround(point, patch), z: 0 })),
     busiest: pointOnGround(busiest, patch),
     trails,
-    zones: zoneOutlines(circlesOf(subject), patch),
   };
 }

@@ -6,13 +6,13 @@ export const DRAWN_FADE_FRAMES = 10;
 
 const LEAST_DRAW_FRAMES = 36;
 /** Bounds how many routes are being drawn at once, and so the cost of a frame. */
-const FRAMES_BETWEEN_FEATURED = 9;
+const FRAMES_BETWEEN_FEATURED = 10;
 const CLOSING_FRAMES = 80;
 
 export type Schedule = ReturnType<typeof scheduleOf>;
 
-/** When each of a chapter's routes happens. Only the featured ones are seen being drawn. */
-export function scheduleOf(chapter: Chapter, mustShow: number[]) {
+/** When each of a chapter's routes happens. Only the featured, the longest, are seen being drawn. */
+export function scheduleOf(chapter: Chapter, lengths: number[], mustShow: number[]) {
   const { from, to, start, end, area } = chapter;
   const routes = to - from;
   const rest = Math.min(end === FRAMES ? CLOSING_FRAMES : 20, (end - start) * 0.4);
@@ -24,13 +24,15 @@ export function scheduleOf(chapter: Chapter, mustShow: number[]) {
   const gap = routes > 1 ? (last - first - drawFrames) / (routes - 1) : 0;
   const startOf = (route: number) => first + (route - from) * gap;
 
-  const featured: number[] = [];
-  for (let route = from, next = 0; route < to; route++) {
-    const due = area.routes.has(route) && startOf(route) >= next;
-    if (!due && !mustShow.includes(route)) continue;
-    featured.push(route);
-    next = startOf(route) + FRAMES_BETWEEN_FEATURED;
+  const longestByTurn = new Map<number, number>();
+  for (const route of area.routes) {
+    if (route < from || route >= to) continue;
+    const turn = Math.floor(startOf(route) / FRAMES_BETWEEN_FEATURED);
+    const rival = longestByTurn.get(turn);
+    if (rival === undefined || lengths[route] > lengths[rival]) longestByTurn.set(turn, route);
   }
+  const asked = mustShow.filter((route) => route >= from && route < to);
+  const featured = [...new Set([...longestByTurn.values(), ...asked])];
 
   return {
     ...chapter,

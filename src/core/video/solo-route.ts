@@ -2,7 +2,8 @@ import { mercatorX, mercatorY, metresPerUnit } from '../geo/mercator';
 import { boxOf } from '../heat/camera';
 import { routeColorer } from '../heat/colors';
 import type { TrackLine } from '../heat/track';
-import { sliceLine, valueAt } from '../privacy/clip';
+import { valueAt } from '../privacy/clip';
+import { leftOut } from '../privacy/hide';
 import type { MeasuredRoute } from '../route/measured-route';
 import { segmentsOf } from '../route/series';
 import type { Workout } from '../workout/workout';
@@ -97,21 +98,6 @@ function thinned(route: MeasuredRoute, workout: Workout): TrackLine[] {
     }
     return line.x.length > 1 ? [line] : [];
   });
-}
-
-/** The runs of edges that are not shown whole. */
-function leftOut(whole: TrackLine[], shown: TrackLine[]): TrackLine[] {
-  const kept = new Set(shown.flatMap(({ value }) => value.slice(2, -1)));
-  const runs: TrackLine[] = [];
-  for (const line of whole) {
-    if (shown.includes(line)) continue;
-    for (let i = 1, from = 0; i <= line.x.length; i++) {
-      if (i < line.x.length && !kept.has(line.value[i])) continue;
-      if (i - from > 1) runs.push(sliceLine(line, from, i - 1));
-      from = i;
-    }
-  }
-  return runs;
 }
 
 /** A flat route stays low, so that a ride along a canal does not pass for the Alps. */

@@ -147,6 +147,13 @@ describe('privacy', () => {
     expect(Number(everything.figures[0].value)).toBeCloseTo(3.4, 1);
   });
 
+  test('the preview gets an outline of the zone and of each hidden stretch', async () => {
+    const [{ ground }] = await film(subjectOf([eastFrom(0)], { privacy }));
+    const [stretches, ...zones] = ground.hidden;
+    expect(stretches.color.filter((color) => color === null)).toHaveLength(2);
+    expect(zones).toHaveLength(1);
+  });
+
   test('there is no footage of a route wholly inside a zone', async () => {
     expect(await prepareFootage(subjectOf([loop(600)], { privacy }))).toBeNull();
   });

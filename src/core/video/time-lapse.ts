@@ -1,6 +1,7 @@
 import { datesOf, legendOf, runningFigures } from './figures';
 import type { DrawnTrail, Storyboard } from './frame';
 import { pointOnGround } from './ground';
+import { boldness, FEW_ROUTES } from './heat-ground';
 import { FRAMES, type Layout, type Rect } from './layout';
 import { bestBearing, fitShot, Lens, mixShots, type Shot } from './lens';
 import { clamp, cruise, easeInOut, mix, ramp } from './motion';
@@ -19,8 +20,6 @@ export interface FilmedChapter {
 const CUT_FRAMES = 6;
 const PITCH = { first: 0.95, last: 0.5 };
 const SWING = 0.6;
-/** With fewer routes than this, the camera keeps all of them in view. */
-const ENOUGH_TO_FLY_INTO = 12;
 
 /** Many workouts: the heat builds up in date order, with some routes racing ahead of it. */
 export function timeLapse(
@@ -72,7 +71,15 @@ export function timeLapse(
         if (!trail || since <= 0 || opacity === 0) return [];
         const progress = progressOf(schedule, route, frame);
         const head = Math.min(ramp(since, 0, 3), opacity ** 2);
-        return [{ trail, progress, opacity, width: 2 + 2 * subject.lineWidth, head }];
+        return [
+          {
+            trail,
+            progress,
+            opacity,
+            width: (1.5 + 2 * subject.lineWidth) * boldness(scene.routes),
+            head,
+          },
+        ];
       });
       return {
         layout,
@@ -82,7 +89,6 @@ export function timeLapse(
         light: 1 - dark,
         relief: false,
         trails,
-        hidden: scene.zones,
         polaroids: polaroids[frame],
         tag: count === 0 || count === shown.length ? dates : writeDate(latest.start),
         figures: figuresAfter(count),
@@ -105,7 +111,7 @@ function planShots({ schedule, scene }: FilmedChapter, stage: Rect): Shot[] {
   const last = fitShot(scene.spots, stage, bearing, PITCH.last);
   const low = fitShot(scene.spots, stage, bearing + (bearing < 0 ? SWING : -SWING), PITCH.first);
   const first =
-    scene.routes < ENOUGH_TO_FLY_INTO ? low : { ...low, ...scene.busiest, scale: last.scale * 2 };
+    scene.routes < FEW_ROUTES ? low : { ...low, ...scene.busiest, scale: last.scale * 2.6 };
   return Array.from({ length: frames }, (_, frame) => {
     const time = frame / (frames - 1);
     // Never quite at rest, so that the first and last seconds are alive too.

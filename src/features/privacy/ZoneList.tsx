@@ -1,7 +1,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { zoneAround, type StoredZone } from '@/core/privacy/zones';
+import { isInside, type StoredZone } from '@/core/privacy/zones';
 import { useLibrary } from '@/state/library';
 import { showNotice } from '@/state/notice';
 import { useFormat } from '@/state/preferences';
@@ -21,16 +21,16 @@ export function ZoneList({
   const workouts = useLibrary((library) => library.workouts);
   const format = useFormat();
   const borderColor = useColors().rule;
-  const uses = useMemo(() => {
-    const counts = new Map<StoredZone | undefined, number>();
-    for (const { route } of workouts) {
-      const ends = route ? [route.first, route.last] : [];
-      for (const zone of new Set(ends.map((end) => zoneAround(end, zones)))) {
-        counts.set(zone, (counts.get(zone) ?? 0) + 1);
-      }
-    }
-    return counts;
-  }, [workouts, zones]);
+  const uses = useMemo(
+    () =>
+      zones.map(
+        (zone) =>
+          workouts.filter(
+            ({ route }) => route && (isInside(zone, route.first) || isInside(zone, route.last)),
+          ).length,
+      ),
+    [workouts, zones],
+  );
 
   if (zones.length === 0) {
     return (
@@ -41,7 +41,7 @@ export function ZoneList({
   }
   return zones.map((zone, i) => {
     const name = `Zone ${i + 1}`;
-    const count = uses.get(zone) ?? 0;
+    const count = uses[i];
     const use =
       count === 1 ? '1 workout starts or ends' : `${format.count(count)} workouts start or end`;
     return (

@@ -74,6 +74,7 @@ function drawTag(desk: Desk, text: string, box: Rect): void {
 /** A long title shrinks, then is cut short. */
 function drawTitle(desk: Desk, text: string, box: Rect): void {
   const { canvas, lettering } = desk;
+  if (text === '') return;
   if (!lettering.canSet(text)) return lettering.drawInSystemFont(canvas, text, box);
   const largest: Lettered = { face: 'poster', size: box.height, color: DARK.text, tracking: -0.02 };
   const smallest = { ...largest, size: box.height * SMALLEST_TITLE };

@@ -77,7 +77,7 @@ export class Painter {
     canvas.restore();
 
     const easel = { canvas, brushes, lens };
-    if (this.options.preview) drawHidden(easel, frame.hidden);
+    if (this.options.preview) drawHidden(easel, frame.ground.hidden);
     for (const trail of frame.trails) {
       if (frame.relief) drawRelief(easel, trail);
       drawTrail(easel, trail);
