@@ -6,7 +6,6 @@ import {
   type PeriodChoice,
   type ResolvedPeriod,
   type SteppedPeriod,
-  type TimeRange,
 } from '@/core/library/periods';
 import type { Preferences } from '@/core/library/preferences';
 import { rememberLast } from '@/core/remember-last';
@@ -65,11 +64,6 @@ export function useFiltered(): Filtered {
 /** The workouts of the chosen activities and period, in start order. */
 export function useFilteredWorkouts(): Workout[] {
   return useFiltered().workouts;
-}
-
-/** Infinite at both ends for the whole history. */
-export function usePeriodRange(): TimeRange {
-  return useFiltered().range;
 }
 
 export function toggleActivity(activity: Activity): void {

@@ -59,7 +59,7 @@ export function offsetOf(period: SteppedPeriod, time: number, calendar: Calendar
 }
 
 /** From the start of one day to the end of another, in the device's time zone. */
-export function wholeDays(first: number | Date, last: number | Date): TimeRange {
+function wholeDays(first: number | Date, last: number | Date): TimeRange {
   return { from: +startOfDay(first), to: +startOfDay(addDays(last, 1)) };
 }
 

@@ -4,12 +4,12 @@ import { SPORTS, type Sport } from '../workout/sport';
 import type { Workout } from '../workout/workout';
 import { recordSpeedMps } from './records';
 
-export interface Effort {
+interface Effort {
   workout: Workout;
   seconds: number;
 }
 
-export interface YearsBest extends Effort {
+interface YearsBest extends Effort {
   /** Faster than every earlier year. */
   improved: boolean;
 }

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { ACTIVITIES, type Activity } from '@/core/workout/sport';
-import { haptic } from '@/platform/haptics';
 import { toggleActivity } from '@/state/filters';
 import { usePreferences } from '@/state/preferences';
 import { SPORT_ICONS } from '@/ui/sport-icons';
@@ -27,10 +26,7 @@ export function ActivityChips() {
             key={activity}
             role="checkbox"
             aria-checked={chosen}
-            onPress={() => {
-              haptic('selection');
-              toggleActivity(activity);
-            }}
+            onPress={() => toggleActivity(activity)}
             style={styles.chip}
           >
             {chosen && <View style={[styles.block, { backgroundColor: colors.rule }]} />}

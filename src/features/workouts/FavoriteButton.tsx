@@ -1,6 +1,5 @@
 import Heart from 'lucide-react-native/icons/heart';
 import type { Workout } from '@/core/workout/workout';
-import { haptic } from '@/platform/haptics';
 import { editWorkout } from '@/state/library';
 import { IconButton } from '@/ui/IconButton';
 
@@ -14,10 +13,7 @@ export function FavoriteButton({ workout }: { workout: Workout }) {
       aria-checked={favorite}
       filled={favorite}
       tone={favorite ? 'accent' : 'muted'}
-      onPress={() => {
-        haptic('selection');
-        void editWorkout(workout, { favorite: !favorite });
-      }}
+      onPress={() => editWorkout(workout, { favorite: !favorite })}
     />
   );
 }
