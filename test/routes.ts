@@ -37,10 +37,10 @@ function wander(metres, seconds, everyS, seed) {
  */
 export function routeOf(legs, options = {}) {
   const { everyS = 1, start = START, altitudeM = 500, seed = 1, ...rest } = options;
-  const { altitudeNoiseM = 0, positionNoiseM = 0, ...line } = rest;
+  const { altitudeNoiseM = 0, positionNoiseM = 0, positionWanderS = 30, ...line } = rest;
   const altitudeError = wander(altitudeNoiseM, 10, everyS, seed);
   const [northError, eastError] = [1, 2].map((k) =>
-    wander(positionNoiseM, 30, everyS, seed + 1000 * k),
+    wander(positionNoiseM, positionWanderS, everyS, seed + 1000 * k),
   );
   const builder = new PointsBuilder();
   const state = { second: 0, metres: 0, altitudeM, mps: legs[0].mps ?? 0 };

@@ -121,6 +121,23 @@ describe.each([1, 10])('a fix every %i s', (everyS) => {
     expect(summary.elevGainM).toBeLessThan(clean.elevGainM + 5);
   });
 
+  test.each([
+    ['cycling', 7, 85, 60],
+    ['walking', 1.4, 40, 30],
+  ])(
+    'a barometer that drifts faster than %s can climb makes no climb on the flat',
+    (sport, mps, metres, overS) => {
+      const points = routeOf([flat(1500 * mps, mps)], { everyS });
+      lift(points, 700, metres, overS);
+      expect(summaryOf(points, sport).route.steepestClimb).toBeNull();
+    },
+  );
+
+  test('positions that scatter by 2 m from fix to fix do not lengthen a run', () => {
+    const points = routeOf([flat(6000, 3)], { everyS, positionNoiseM: 2, positionWanderS: 0.01 });
+    expect(Math.abs(summaryOf(points, 'running').distanceM / 6000 - 1)).toBeLessThan(0.02);
+  });
+
   test('a drive home after a run sets no best effort', () => {
     const legs = [flat(6000, 3), { seconds: 120 }, flat(5000, 11)];
     const { distanceM, route } = summaryOf(routeOf(legs, { everyS }), 'running');

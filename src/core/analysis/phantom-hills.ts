@@ -1,6 +1,6 @@
 import { SATELLITE_NOISE_M } from '../route/altitude-faults';
 import type { MeasuredRoute } from '../route/measured-route';
-import { indexAt, sampledMedian } from '../route/series';
+import { indexAt, interpolate, sampledMedian } from '../route/series';
 
 /** No one keeps this share of their usual speed up a real hill of this grade. */
 const UNSLOWED_SHARE = 0.8;
@@ -19,8 +19,10 @@ const SETTLING_M = 100;
  */
 export function phantomTest(route: MeasuredRoute) {
   const { distanceM, altitudeM, deviceSpeedMps, length } = route;
-  const altitudeAt = (metres: number) => altitudeM[indexAt(distanceM, metres)];
+  const altitudeAt = (metres: number) =>
+    interpolate(distanceM, altitudeM, indexAt(distanceM, metres), metres);
   const bendAt = (i: number) => {
+    if (Math.min(distanceM[i], distanceM[length - 1] - distanceM[i]) < BEND_REACH_M) return NaN;
     const around =
       altitudeAt(distanceM[i] - BEND_REACH_M) + altitudeAt(distanceM[i] + BEND_REACH_M);
     return Math.abs(around - 2 * altitudeM[i]);

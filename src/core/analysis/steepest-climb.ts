@@ -1,5 +1,5 @@
 import { positionAt, type MeasuredRoute } from '../route/measured-route';
-import { indexAt, sampledMedian } from '../route/series';
+import { indexAt, sampledMedian, type Span } from '../route/series';
 import { LIMITS } from '../workout/limits';
 import type { Sport } from '../workout/sport';
 import type { Climb } from '../workout/summary';
@@ -10,6 +10,8 @@ const CLIMB_M = 200;
 const MIN_GRADE = 0.01;
 /** A step this long, and this many ordinary ones, may have cut the hairpins off a climb. */
 const GAP = { metres: 60, steps: 8 };
+/** For this long an athlete can rise by this much more than over a whole climb. */
+const SURGE = { ms: 15_000, factor: 1.6, slackM: 3, noises: 4 };
 
 /** The steepest 200 m of continuous altitude that was climbed at a human rate. */
 export function steepestClimb(route: MeasuredRoute, sport: Sport): Climb | null {
@@ -20,7 +22,9 @@ export function steepestClimb(route: MeasuredRoute, sport: Sport): Climb | null 
   const isPhantom = phantomTest(route);
 
   let best = { grade: MIN_GRADE, first: 0, last: 0 };
-  for (const [from, to] of route.altitudeSpans) {
+  for (const [from, to] of route.altitudeSpans.flatMap((span) =>
+    betweenSurges(route, span, verticalMps),
+  )) {
     let first = from;
     for (let last = from + 1; last < to; last++) {
       const here = distanceM[last];
@@ -40,4 +44,30 @@ export function steepestClimb(route: MeasuredRoute, sport: Sport): Climb | null 
   const middle = indexAt(distanceM, (distanceM[first] + distanceM[last]) / 2);
   const gainM = altitudeM[last] - altitudeM[first];
   return { pct: 100 * grade, gainM, ...positionAt(route, middle) };
+}
+
+/**
+ * Cuts out lifts and drifting barometers, with the stretch either side. Otherwise a window that
+ * holds just enough of one would pass for a climb at the limit.
+ */
+function betweenSurges(
+  { time, recordedAltitudeM, altitudeNoiseM }: MeasuredRoute,
+  [from, to]: Span,
+  verticalMps: number,
+): Span[] {
+  const spans: Span[] = [];
+  let start = from;
+  let before = from;
+  let surged = false;
+  for (let first = from, last = from; first < to - 1; before = first, first = last) {
+    const until = time[first] + SURGE.ms;
+    while (last < to - 1 && time[last] < until) last++;
+    const mostM = (SURGE.factor * verticalMps * (time[last] - time[first])) / 1000 + SURGE.slackM;
+    const surges =
+      recordedAltitudeM[last] - recordedAltitudeM[first] > mostM + SURGE.noises * altitudeNoiseM;
+    if (surges && before > start) spans.push([start, before + 1]);
+    if (surges || surged) start = last;
+    surged = surges;
+  }
+  return [...spans, [start, to]];
 }

@@ -44,6 +44,7 @@ export function* measureFixes(fixes: Fixes, sport: Sport): Generator<void, Measu
     distanceM,
     movingS,
     speedMps,
+    recordedAltitudeM: fixes.altitudeM.subarray(0, length),
     deviceSpeedMps: fixes.deviceSpeedMps.subarray(0, length),
     ...(yield* measureAltitude(heights, segments, LIMITS[sport].grade)),
   };

@@ -15,6 +15,8 @@ export interface MeasuredRoute {
   distanceM: Float64Array;
   /** Smoothed; NaN where unknown. */
   altitudeM: Float32Array;
+  /** Before smoothing. */
+  recordedAltitudeM: Float32Array;
   /** Clamped to ±30; NaN where altitude is unknown. */
   slopePct: Float32Array;
   /** Smoothed. */

@@ -1,8 +1,11 @@
+import { distanceM } from '../geo/distance';
 import { LINK, metresBetween, type Fixes } from './fixes';
 import { sampledMedian, type Span } from './series';
 
 /** Distance is summed over chords this long, since a receiver's scatter adds to every short step. */
-const CHORD_M = 5;
+const CHORD_M = { least: 5, most: 40, perBendM: 4 };
+/** Between fixes further apart than this, a bend is the road's and not the receiver's. */
+const SCATTER_MS = 2000;
 /** Slower than this is standing still. */
 const MOVING_MPS = 0.2;
 const SPEED_REACH_MS = 5000;
@@ -10,6 +13,10 @@ const SPEED_REACH_MS = 5000;
 /** Metres along the route at each fix. A break adds nothing. */
 export function measureDistance(fixes: Fixes, segments: Span[]): Float64Array {
   const { stepM } = fixes;
+  const chordM = Math.min(
+    CHORD_M.most,
+    Math.max(CHORD_M.least, CHORD_M.perBendM * usualBendM(fixes)),
+  );
   const along = new Float64Array(fixes.length);
   let total = 0;
   for (const [from, to] of segments) {
@@ -19,15 +26,24 @@ export function measureDistance(fixes: Fixes, segments: Span[]): Float64Array {
     for (let i = from + 1; i < to; i++) {
       stepped += stepM[i];
       const last = i === to - 1;
-      if (stepped < CHORD_M && !last) continue;
+      if (stepped < chordM && !last) continue;
       const chord = i === start + 1 ? stepped : metresBetween(fixes, start, i);
-      if (chord < CHORD_M && !last) continue;
+      if (chord < chordM && !last) continue;
       const share = stepped > 0 ? chord / stepped : 0;
       while (start < i) along[++start] = total += stepM[start] * share;
       stepped = 0;
     }
   }
   return along;
+}
+
+/** How far a fix usually lies from where the two before it were heading. Smoothed tracks are near 0. */
+function usualBendM({ time, lat, lon, length }: Fixes): number {
+  return sampledMedian(1, length - 1, (i) => {
+    const ms = time[i] - time[i - 1];
+    if (ms > SCATTER_MS || Math.abs(time[i + 1] - time[i] - ms) > ms / 10) return 0;
+    return distanceM(2 * lat[i] - lat[i - 1], 2 * lon[i] - lon[i - 1], lat[i + 1], lon[i + 1]);
+  });
 }
 
 /** Over the five seconds either side, and at least the neighbouring fixes. */

@@ -72,7 +72,7 @@ function useRouteSources(workout: Workout, route: MeasuredRoute | null, zoom: nu
   const track = useMemo(() => route && buildTrack(route), [route]);
   const data = useMemo(() => {
     const lines = track ? decodeTrack(track, { zoom, mode: scale.mode }) : [];
-    return colorRuns(lines, routeColorer(scale, workout.type));
+    return colorRuns(lines, zoom, routeColorer(scale, workout.type));
   }, [track, zoom, scale, workout.type]);
   return useMemo(
     () => [

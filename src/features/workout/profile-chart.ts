@@ -5,7 +5,7 @@ import { TYPE, type Colors } from '@/ui/theme';
 
 export const CHART_HEIGHT = 164;
 /** Fixed, so that the cursor and labels can be laid over the plot. */
-export const PLOT = { left: 44, right: 8, top: 20, bottom: 24 };
+export const PLOT = { left: 46, right: 8, top: 20, bottom: 24 };
 
 /** A flatter route is not stretched into mountains. */
 const LEAST_RANGE_M = 40;
@@ -61,7 +61,7 @@ export function profileOption(profile: Profile, lengthM: number, look: Look): Ch
       axisLine: { show: false },
       axisTick: { show: false },
       splitLine: { lineStyle: { color: colors.rule } },
-      axisLabel: { ...axisLabel, margin: 10, formatter: format.count },
+      axisLabel: { ...axisLabel, margin: 12, formatter: format.count },
     },
     series: {
       type: 'line',

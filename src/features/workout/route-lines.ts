@@ -1,27 +1,28 @@
 import type { Feature, FeatureCollection, LineString } from 'geojson';
-import { latitudeOf, longitudeOf } from '@/core/geo/mercator';
+import { coordinatesOf } from '@/core/heat/lines';
 import type { TrackLine } from '@/core/heat/track';
 
 /** One feature for each run of one colour, since a map's line cannot change colour along its way. */
 export function colorRuns(
   lines: TrackLine[],
+  zoom: number,
   colorOf: (value: number) => string,
 ): FeatureCollection {
   const features: Feature<LineString, { color: string }>[] = [];
-  for (const { x, y, value } of lines) {
-    const place = (i: number) => [longitudeOf(x[i]), latitudeOf(y[i])];
+  for (const line of lines) {
+    const places = coordinatesOf(line, zoom);
     let run: (typeof features)[number] | undefined;
-    for (let i = 1; i < x.length; i++) {
-      const color = colorOf(value[i]);
+    for (let i = 1; i < places.length; i++) {
+      const color = colorOf(line.value[i]);
       if (run?.properties.color !== color) {
         run = {
           type: 'Feature',
           properties: { color },
-          geometry: { type: 'LineString', coordinates: [place(i - 1)] },
+          geometry: { type: 'LineString', coordinates: [places[i - 1]] },
         };
         features.push(run);
       }
-      run.geometry.coordinates.push(place(i));
+      run.geometry.coordinates.push(places[i]);
     }
   }
   return { type: 'FeatureCollection', features };
