@@ -1,3 +1,4 @@
+import { MIN_REACH_POINTS } from '../route/altitude';
 import { positionAt, type MeasuredRoute } from '../route/measured-route';
 import { indexAt, sampledMedian, type Span } from '../route/series';
 import { LIMITS } from '../workout/limits';
@@ -65,9 +66,10 @@ function betweenSurges(
     const mostM = (SURGE.factor * verticalMps * (time[last] - time[first])) / 1000 + SURGE.slackM;
     const surges =
       recordedAltitudeM[last] - recordedAltitudeM[first] > mostM + SURGE.noises * altitudeNoiseM;
-    if (surges && before > start) spans.push([start, before + 1]);
-    if (surges || surged) start = last;
+    // Smoothing spreads a surge to the points beside it.
+    if (surges) spans.push([start, before + 1 - MIN_REACH_POINTS]);
+    if (surges || surged) start = last + MIN_REACH_POINTS;
     surged = surges;
   }
-  return [...spans, [start, to]];
+  return [...spans, [start, to] satisfies Span].filter(([first, end]) => first < end);
 }

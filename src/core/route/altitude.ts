@@ -10,7 +10,7 @@ import type { Span } from './series';
 const MAX_SLOPE_PCT = 30;
 const MIN_SLOPE_RUN_M = 20;
 /** With the point itself, a five-point average. */
-const MIN_REACH_POINTS = 2;
+export const MIN_REACH_POINTS = 2;
 /** Smoothing and slope reach further either side as noise grows, but never blur a 300 m ramp. */
 const REACH_M_PER_NOISE_M = 25;
 const MAX_REACH_M = 80;
