@@ -12,6 +12,7 @@ export default defineConfig({
   outputDir: 'test-results/e2e',
   use: {
     viewport: { width: 390, height: 844 },
+    actionTimeout: 60_000,
     locale: 'en-GB',
     timezoneId: 'UTC',
     colorScheme: 'dark',

@@ -45,7 +45,7 @@ for (const [colorScheme, viewport] of [
         await openTab(page, tab);
         await check(page, tab);
       }
-      await page.getByText('Ride 2').first().click();
+      await page.getByTestId('workout-row').first().click();
       await expect(page.getByRole('heading', { name: 'Ride 2' })).toBeVisible();
       await check(page, 'a workout');
       for (const address of ['/video', '/poster', '/privacy']) {

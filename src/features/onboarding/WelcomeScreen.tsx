@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Lock from 'lucide-react-native/icons/lock';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import { ImportButtons } from '@/features/importing/ImportButtons';
 import { ImportStatus } from '@/features/importing/ImportStatus';
 import { pickFolder } from '@/platform/files';
 import { canUseHealth, connectHealth, useHealth } from '@/state/health';
+import { useWelcoming } from '@/state/onboarding';
 import { setPreferences } from '@/state/preferences';
 import { importSample } from '@/state/sample';
 import { Button } from '@/ui/Button';
@@ -18,6 +20,7 @@ export function WelcomeScreen() {
   const { bottom } = useSafeAreaInsets();
   const wide = useWide();
   const explaining = useHealth(({ problem }) => problem === 'empty');
+  if (!useWelcoming()) return <Redirect href="/" />;
   return (
     <AlwaysDark value>
       <ScrollView

@@ -8,7 +8,6 @@ import { prepareMap } from '@/features/map/prepare-map';
 import { offline } from '@/platform/offline';
 import { openLibrary, useLibrary } from '@/state/library';
 import { showNotice } from '@/state/notice';
-import { useWelcoming } from '@/state/onboarding';
 import { followPhone } from '@/state/phone';
 import { Button } from '@/ui/Button';
 import { FONT_FILES } from '@/ui/fonts';
@@ -45,7 +44,6 @@ export function RootLayout() {
 }
 
 function Screens() {
-  const welcoming = useWelcoming();
   const backgroundColor = useColors().ground;
   return (
     <View style={{ flex: 1, backgroundColor }}>
@@ -57,14 +55,7 @@ function Screens() {
           contentStyle: { backgroundColor },
         }}
         unstable_screenErrorBoundary={CrashScreen}
-      >
-        <Stack.Protected guard={!welcoming}>
-          <Stack.Screen name="(tabs)" />
-        </Stack.Protected>
-        <Stack.Protected guard={welcoming}>
-          <Stack.Screen name="welcome" />
-        </Stack.Protected>
-      </Stack>
+      />
       <StatusBarForScreen />
       <NoticeBar />
       <DropTarget />

@@ -1,4 +1,4 @@
-import { useSegments } from 'expo-router';
+import { Redirect, useSegments } from 'expo-router';
 import { TabList, Tabs, TabSlot, TabTrigger } from 'expo-router/ui';
 import List from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MapScreen } from '@/features/map/MapScreen';
+import { useWelcoming } from '@/state/onboarding';
 import { AlwaysDark, SIDE_PANEL_WIDTH, useColors, useWide } from '@/ui/theme';
 import { TabButton } from './TabButton';
 
@@ -18,8 +19,12 @@ const TABS = [
   { name: 'settings', href: '/settings', label: 'Settings', icon: Settings },
 ] as const;
 
-/** The map stays mounted: the other tabs cover it on a phone and stand beside it on a wide window. */
 export function TabsLayout() {
+  return useWelcoming() ? <Redirect href="/welcome" /> : <MapWithTabs />;
+}
+
+/** The map stays mounted: the other tabs cover it on a phone and stand beside it on a wide window. */
+function MapWithTabs() {
   const colors = useColors();
   const wide = useWide();
   const { bottom } = useSafeAreaInsets();
