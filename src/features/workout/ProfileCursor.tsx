@@ -15,6 +15,8 @@ import { CHART_HEIGHT, heightAxis, PLOT } from './profile-chart';
 
 const DOT = 10;
 const LABEL_WIDTH = 96;
+/** As a share of the plot's height. */
+const ROOM_FOR_A_LABEL = 0.15;
 
 interface Props {
   route: MeasuredRoute;
@@ -52,7 +54,10 @@ export function ProfileCursor({ route, profile, cursor, lengthM, sport, children
     const alignItems =
       landmark.share < 0.15 ? 'flex-start' : landmark.share > 0.85 ? 'flex-end' : 'center';
     const height = shareOf(landmark.altitudeM);
-    const place = side === 'above' ? { bottom: percent(height) } : { top: percent(1 - height) };
+    const place =
+      side === 'above' || height < ROOM_FOR_A_LABEL
+        ? { bottom: percent(height) }
+        : { top: percent(1 - height) };
     return (
       <View
         style={[styles.label, place, { left: percent(landmark.share), marginLeft, alignItems }]}

@@ -91,7 +91,7 @@ function ProfileChart({
       <Row
         icon={Lock}
         label="Advanced profile"
-        detail="Slope colours, and a cursor that follows the route, with Pro"
+        detail="Slope colors, and a cursor that follows the route, with Pro"
         onPress={() => router.push('/paywall')}
       />
     </>

@@ -20,9 +20,11 @@ export function heightAxis({ lowest, highest }: Profile, { units }: Format) {
   const rough = (high - low) / MOST_INTERVALS;
   const power = 10 ** Math.floor(Math.log10(rough));
   const interval = power * ([1, 2, 2.5, 5].find((step) => step * power >= rough) ?? 10);
-  const min = interval * Math.floor(low / interval);
+  // The axis goes below sea level only for a route that plainly does.
+  const floor = lowest.altitudeM / unitM > -interval / 10 ? 0 : -Infinity;
+  const min = Math.max(floor, interval * Math.floor(low / interval));
   const max = interval * Math.ceil(high / interval);
-  const shareOf = (altitudeM: number) => (altitudeM / unitM - min) / (max - min);
+  const shareOf = (altitudeM: number) => Math.max(0, (altitudeM / unitM - min) / (max - min));
   return { min, max, interval, unitM, shareOf };
 }
 

@@ -2,7 +2,7 @@ import type { Feature, FeatureCollection, LineString } from 'geojson';
 import { coordinatesOf } from '@/core/heat/lines';
 import type { TrackLine } from '@/core/heat/track';
 
-/** One feature for each run of one colour, since a map's line cannot change colour along its way. */
+/** One feature for each run of one color, since a map's line cannot change color along its way. */
 export function colorRuns(
   lines: TrackLine[],
   zoom: number,

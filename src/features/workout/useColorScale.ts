@@ -4,7 +4,7 @@ import type { ColorMode } from '@/core/library/preferences';
 import type { Workout } from '@/core/workout/workout';
 import { usePreferences } from '@/state/preferences';
 
-/** Spans this workout alone, so that its own high and low use every colour. */
+/** Spans this workout alone, so that its own high and low use every color. */
 export function useColorScale({ type, distanceM, route }: Workout, mode: ColorMode): ColorScale {
   const palette = usePreferences((preferences) => preferences.palette);
   const colorBlindSlope = usePreferences((preferences) => preferences.colorBlindSlope);
