@@ -1,0 +1,198 @@
+import { describe, expect, test } from 'vitest';
+import { DAY, heatOf, metresFrom, onPhone, topAt, workoutOn } from '../../../test/heat';
+import { placeAlong, START } from '../../../test/routes';
+import { activeZones, createPrivacy, withZoneAt } from '../privacy/zones';
+import { NEUTRAL_COLOR, routeColorer } from './colors';
+import { coverageFor } from './coverage';
+import { TIMELINE_STOPS } from './timeline';
+
+const FLAT = [{ metres: 2000, mps: 8 }];
+const road = (n) => ({ from: { lat: 46.5 + n * 0.004, lon: 8 }, bearing: 80 });
+const along = (n, metres = 1000) => placeAlong(metres, road(n));
+const times = (count, make) => Array.from({ length: count }, (_, i) => make(i));
+const linesOf = (features) => features.flatMap(({ geometry }) => geometry.coordinates);
+const passes = (count, n, firstDay) =>
+  times(count, (i) => workoutOn(firstDay + i, FLAT, { ...road(n), positionNoiseM: 3 }));
+
+/** Road 0 is used 300 times, then road 1 once, road 2 ten times and road 3 a hundred times. */
+const history = [
+  ...passes(300, 0, 0),
+  ...passes(1, 1, 300),
+  ...passes(10, 2, 301),
+  ...passes(100, 3, 311),
+];
+const CAMERA = { ...along(1), zoom: 12 };
+
+describe('counted heat', () => {
+  test('a road is drawn in the step of its passes, the same all along it', async () => {
+    const { draw } = await heatOf(history);
+    for (const zoom of [11, 12.3, 13]) {
+      const features = await draw({ ...CAMERA, zoom });
+      const steps = (n) =>
+        new Set(times(60, (i) => topAt(features, along(n, 100 + i * 30), 15)?.step));
+      expect([1, 2, 3].map(steps)).toEqual([new Set([0]), new Set([3]), new Set([6])]);
+    }
+  });
+
+  test('at street zoom the middle of a busy road is not dashed', async () => {
+    const features = await (await heatOf(history)).draw({ ...along(3), zoom: 15.5 });
+    const steps = times(80, (i) => topAt(features, along(3, 800 + i * 5), 3).step);
+    expect(steps.filter((step, i) => i > 0 && step !== steps[i - 1]).length).toBeLessThan(6);
+  });
+
+  test('thirty times the passes add only a few lines', async () => {
+    const size = async (count) => {
+      const { draw } = await heatOf([...passes(60, 5, 1000), ...history.slice(0, count)]);
+      return linesOf(await draw(CAMERA)).length;
+    };
+    expect(await size(300)).toBeLessThan(2 * (await size(10)));
+  });
+
+  test('hiding what comes after a date gives the heat of that date', async () => {
+    const [whole, early] = await Promise.all(
+      [history, history.slice(0, 390)].map(async (part) => (await heatOf(part)).draw(CAMERA)),
+    );
+    const shape = (features) =>
+      features.map(({ properties, geometry }) => [properties.step, geometry]);
+    const before = whole.filter(({ properties }) => properties.start < START + 390 * DAY);
+    expect(shape(before)).toEqual(shape(early));
+    expect(Math.max(...whole.map(({ id }) => id))).toBeLessThanOrEqual(TIMELINE_STOPS);
+  });
+
+  test('a path does not turn hot where it crosses a busy road', async () => {
+    const from = placeAlong(300, { from: along(0), bearing: 180 });
+    const crossing = workoutOn(999, [{ metres: 600, mps: 5 }], { from, bearing: 0 });
+    const features = await (await heatOf([...history, crossing])).draw(CAMERA);
+    const own = features.filter(({ properties }) => properties.start === crossing.summary.start);
+    expect(own.map(({ properties }) => properties.step)).toEqual([0]);
+  });
+
+  test('with few routes each is drawn whole, even on top of another', async () => {
+    const features = await (await heatOf(passes(7, 0, 0))).draw(CAMERA);
+    const whole = features.filter(({ geometry }) =>
+      [10, 1000, 1990].every((metres) => metresFrom(along(0, metres), geometry.coordinates) < 20),
+    );
+    expect(new Set(whole.map(({ properties }) => properties.start)).size).toBe(7);
+  });
+
+  test('a workout smaller than a point is a dot', async () => {
+    const [dot] = await (await heatOf(passes(1, 0, 0))).draw({ ...CAMERA, zoom: 1 });
+    const [[west], [east]] = dot.geometry.coordinates[0];
+    expect(((east - west) / 360) * 1024).toBeCloseTo(3, 0);
+  });
+
+  test('a route across the antimeridian is one short line from either side', async () => {
+    const line = { from: { lat: -16.8, lon: 179.99 } };
+    const { draw } = await heatOf([workoutOn(0, FLAT, line)]);
+    for (const lon of [179.995, -179.995]) {
+      const [drawn, ...others] = linesOf(await draw({ lat: -16.8, lon, zoom: 13 }));
+      expect(others).toEqual([]);
+      expect(drawn.at(-1)[0] - drawn[0][0]).toBeCloseTo(0.0188, 3);
+      expect(Math.abs(drawn[0][0] - lon)).toBeLessThan(0.02);
+    }
+  });
+
+  test('a damaged track costs only its own route', async () => {
+    const [sound, damaged] = passes(2, 0, 0);
+    const { draw } = await heatOf([sound, { ...damaged, track: damaged.track.slice(0, 50) }]);
+    expect((await draw(CAMERA)).map(({ properties }) => properties.start)).toEqual([START]);
+  });
+
+  test('nothing is drawn inside a privacy zone', async () => {
+    const privacy = withZoneAt(
+      createPrivacy(() => 0.5, 0),
+      along(0),
+      () => 0.5,
+    );
+    const lines = linesOf(await (await heatOf(history, { privacy })).draw(CAMERA));
+    expect(metresFrom(activeZones(privacy)[0], lines)).toBeCloseTo(500, -1);
+  });
+
+  test('keeps only the last few pictures', async () => {
+    const { draw, files } = await heatOf(passes(1, 0, 0));
+    for (let i = 0; i < 6; i++) await draw(CAMERA);
+    expect(files.size).toBe(3);
+  });
+});
+
+describe('slope, elevation and pace', () => {
+  const colorsAlong = (features, n) =>
+    new Set(times(20, (i) => topAt(features, along(n, 500 + i * 50), 15)?.color));
+
+  test('a hill ridden up and down many times is the one colour of its climb', async () => {
+    const down = { from: along(0, 2000), bearing: 260.02 };
+    const rides = times(80, (day) =>
+      day % 2
+        ? workoutOn(day, [{ metres: 2000, mps: 12, pct: -9.75 }], { ...down, altitudeM: 695 })
+        : workoutOn(day, [{ metres: 2000, mps: 3, pct: 9.75 }], road(0)),
+    );
+    const descent = workoutOn(99, [{ metres: 2000, mps: 12, pct: -9 }], road(1));
+    const { draw, scale } = await heatOf([...rides, descent], { mode: 'slope' });
+    const features = await draw(CAMERA);
+    const colorOf = routeColorer(scale, 'cycling');
+    expect(colorsAlong(features, 0)).toEqual(new Set([colorOf(9.75)]));
+    expect(colorsAlong(features, 1)).toEqual(new Set([colorOf(-9)]));
+  });
+
+  test('pace is the mean of the passes, on the scale of each sport', async () => {
+    const ride = (day, mps, n) => workoutOn(day, [{ metres: 2000, mps }], road(n));
+    const run = (day, mps, n) =>
+      workoutOn(day, [{ metres: 2000, mps }], { ...road(n), sport: 'running' });
+    const { draw, scale } = await heatOf(
+      [ride(0, 4, 0), ride(1, 11, 0), ride(2, 5, 0), ride(3, 11, 1), run(4, 2, 2), run(5, 4, 3)],
+      { mode: 'pace' },
+    );
+    const features = await draw(CAMERA);
+    expect(colorsAlong(features, 0)).toEqual(new Set([routeColorer(scale, 'cycling')(20 / 3)]));
+    expect(colorsAlong(features, 3)).toEqual(colorsAlong(features, 1));
+  });
+
+  test('a route without altitude is neutral, except where another knows better', async () => {
+    const blind = (day, n) => workoutOn(day, FLAT, { ...road(n), altitudeM: NaN });
+    for (const mode of ['slope', 'elevation']) {
+      const { draw } = await heatOf([workoutOn(0, FLAT, road(0)), blind(1, 0), blind(2, 1)], {
+        mode,
+      });
+      const features = await draw(CAMERA);
+      expect(colorsAlong(features, 0)).not.toContain(NEUTRAL_COLOR);
+      expect(colorsAlong(features, 1)).toEqual(new Set([NEUTRAL_COLOR]));
+    }
+  });
+});
+
+test('the surroundings hold everything outside the picture, and nothing inside it', async () => {
+  const abroad = { from: { lat: -33.9, lon: 151.2 } };
+  const { engine, read } = await heatOf([...history, workoutOn(999, FLAT, abroad)]);
+  const viewport = onPhone({ ...along(0), zoom: 16 });
+  const lines = linesOf(read(await engine.drawSurroundings(viewport, coverageFor(viewport).box)));
+  expect(metresFrom(along(0), lines)).toBeGreaterThan(200);
+  expect(metresFrom(along(0, 1400), lines)).toBeLessThan(20);
+  expect(metresFrom(along(3), lines)).toBeLessThan(20);
+  expect(metresFrom(abroad.from, lines)).toBeLessThan(100_000);
+});
+
+test('a newer request stops the surroundings', async () => {
+  const { engine, draw } = await heatOf(history);
+  const viewport = onPhone({ ...along(0), zoom: 16 });
+  const surroundings = engine.drawSurroundings(viewport, coverageFor(viewport).box);
+  await draw(CAMERA);
+  expect(await surroundings).toBeNull();
+});
+
+test('the latest routes at a stop are whole, the newest on top', async () => {
+  const { engine } = await heatOf(history);
+  const { features } = JSON.parse(await engine.drawLatest(200, coverageFor(onPhone(CAMERA))));
+  expect(features.map(({ properties }) => (properties.start - START) / DAY)).toEqual([
+    202, 203, 204, 205,
+  ]);
+});
+
+test('a tap finds every pass of the nearest road, drawn or not, up to the timeline', async () => {
+  const { engine, workouts } = await heatOf(history);
+  const tap = (from, metres, stop = TIMELINE_STOPS) =>
+    engine.routesAt({ ...placeAlong(metres, { from, bearing: 0 }), zoom: 13 }, stop);
+  expect(await tap(along(2), 100)).toEqual(workouts.slice(301, 311).map(({ id }) => id));
+  expect(await tap(along(0), 0)).toHaveLength(300);
+  expect(await tap(along(0), 0, 200)).toHaveLength(206);
+  expect(await tap(along(3), 200)).toEqual([]);
+});
