@@ -7,7 +7,7 @@ import type { Scene } from '@/core/heat/scene';
 import { openHeat } from '@/platform/heat';
 import type { Heat } from '@/platform/heat/types';
 import { getFiltered } from './filters';
-import { useLibrary } from './library';
+import { markUnreadable, useLibrary } from './library';
 
 interface Picture {
   url: string;
@@ -115,6 +115,7 @@ function catchUp(): Promise<void> {
     const url = await own.engine.draw(coverage);
     if (session !== own) return;
     useHeat.setState({ picture: { url, scene, coverage }, surroundings: null });
+    markUnreadable(await own.engine.takeDamaged());
   });
 }
 

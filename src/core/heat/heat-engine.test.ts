@@ -94,8 +94,12 @@ describe('counted heat', () => {
 
   test('a damaged track costs only its own route', async () => {
     const [sound, damaged] = passes(2, 0, 0);
-    const { draw } = await heatOf([sound, { ...damaged, track: damaged.track.slice(0, 50) }]);
+    const { draw, engine } = await heatOf([
+      sound,
+      { ...damaged, track: damaged.track.slice(0, 50) },
+    ]);
     expect((await draw(CAMERA)).map(({ properties }) => properties.start)).toEqual([START]);
+    expect(await engine.takeDamaged()).toEqual([damaged.summary.id]);
   });
 
   test('nothing is drawn inside a privacy zone', async () => {

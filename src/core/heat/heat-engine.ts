@@ -86,6 +86,11 @@ export class HeatEngine {
     return picture.toText();
   }
 
+  /** Ids of the damaged tracks that were met since the last call. */
+  async takeDamaged(): Promise<string[]> {
+    return this.shelf.damaged.splice(0);
+  }
+
   async routesAt(tap: Camera, stop: number): Promise<string[]> {
     return routesAt(this.current().reader, tap, stop);
   }

@@ -4,7 +4,8 @@ import type { Hide } from '../privacy/hide';
 import { createSerialQueue } from '../serial-queue';
 import type { Sport } from '../workout/sport';
 import { turnsTo } from './coverage';
-import { decodeTrack, type Box, type TrackLine } from './track';
+import { intactLines } from './intact-lines';
+import { isWholeTrack, type Box, type TrackLine } from './track';
 
 /** What drawing needs to know of a workout besides its track. */
 export interface HeatRoute {
@@ -31,6 +32,8 @@ export interface Sight {
 /** Keeps the tracks that have been looked at, as stored. */
 export class TrackShelf {
   private readonly tracks = new Map<string, { revision: number; bytes: Uint8Array | undefined }>();
+  /** Ids whose track was missing or cut short. */
+  readonly damaged: string[] = [];
   private readonly inTurn = createSerialQueue();
 
   constructor(private readonly source: TrackSource) {}
@@ -46,8 +49,11 @@ export class TrackShelf {
         await pause();
         const batch = missing.slice(from, from + readBatch);
         const read = await readTracks(batch.map(({ id }) => id));
-        for (const { id, revision } of batch)
-          this.tracks.set(id, { revision, bytes: read.get(id) });
+        for (const { id, revision } of batch) {
+          const bytes = read.get(id);
+          if (!bytes || !isWholeTrack(bytes)) this.damaged.push(id);
+          this.tracks.set(id, { revision, bytes });
+        }
       }
     });
   }
@@ -57,16 +63,10 @@ export class TrackShelf {
     const bytes = this.tracks.get(route.id)?.bytes;
     if (!bytes) return [];
     const turns = turnsTo(box, route.box);
-    let lines: TrackLine[];
-    try {
-      // Hiding measures from a route's ends, so it needs the whole of it.
-      lines = hide
-        ? hide(decodeTrack(bytes, { zoom, mode }), route.start)
-        : decodeTrack(bytes, { zoom, mode, box: [box[0] - turns, box[1], box[2] - turns, box[3]] });
-    } catch (error) {
-      if (error instanceof RangeError) return [];
-      throw error;
-    }
+    // Hiding measures from a route's ends, so it needs the whole of it.
+    const lines = hide
+      ? hide(intactLines(bytes, { zoom, mode }), route.start)
+      : intactLines(bytes, { zoom, mode, box: [box[0] - turns, box[1], box[2] - turns, box[3]] });
     return turns === 0
       ? lines
       : lines.map((line) => ({ ...line, x: line.x.map((x) => x + turns) }));

@@ -134,3 +134,11 @@ function valueReader(track: Uint8Array, view: DataView, mode: ColorMode) {
       return (edge: number) => (track[edge + 4] / SPEED_STEPS_PER_ROOT) ** 2;
   }
 }
+
+/** False for a track that is cut short. */
+export function isWholeTrack(track: Uint8Array): boolean {
+  if (track.length < HEADER_BYTES) return false;
+  return (
+    new DataView(track.buffer, track.byteOffset).getUint32(HEADER_BYTES - 4, true) === track.length
+  );
+}
