@@ -3,7 +3,7 @@ import { scaleBar } from '@/core/heat/scale-bar';
 import { useMap } from '@/state/map';
 import { useFormat } from '@/state/preferences';
 import { Text } from '@/ui/Text';
-import { DARK, SPACE } from '@/ui/theme';
+import { DARK, MAP_PANEL, SPACE } from '@/ui/theme';
 
 const MAX_POINTS = 90;
 
@@ -23,6 +23,13 @@ export function ScaleBar() {
 }
 
 const styles = StyleSheet.create({
-  scale: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, pointerEvents: 'none' },
+  scale: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.xs,
+    backgroundColor: MAP_PANEL,
+    pointerEvents: 'none',
+  },
   bar: { height: 5, borderWidth: 1, borderTopWidth: 0, borderColor: DARK.muted },
 });
