@@ -36,11 +36,11 @@ async function refresh(): Promise<void> {
   useStore.setState(unchanged ? { error } : { streetMaps, error, style });
 }
 
-const open = onceUnlessFailed(() => inTurn(refresh));
+export const openBasemap = onceUnlessFailed(() => inTurn(refresh));
 
 export function useBasemap<Part>(select: (basemap: Basemap) => Part): Part {
   useEffect(() => {
-    open().catch((error: unknown) =>
+    openBasemap().catch((error: unknown) =>
       showNotice({ message: `The map could not be opened. ${errorMessage(error)}`, problem: true }),
     );
   }, []);
