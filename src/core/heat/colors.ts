@@ -20,7 +20,7 @@ const SLOPE_COLORS = {
 export const NEUTRAL_COLOR = '#8d8696';
 
 /** Slope, elevation and pace are each drawn in this many colours. */
-export const BANDS = 14;
+const BANDS = 14;
 /** Bands of 1.5%, with edges at -6, 0, 6 and 12. */
 export const SLOPE_RANGE: Range = [-7.5, 13.5];
 

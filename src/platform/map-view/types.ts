@@ -56,7 +56,7 @@ export interface MapViewProps {
   onFailure(message: string): void;
 }
 
-export interface SnapshotOptions {
+interface SnapshotOptions {
   mapStyle: StyleSpecification;
   viewport: Viewport;
   /** The browser draws at this many pixels per point; the phone at its screen's own. */
