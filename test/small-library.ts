@@ -3,7 +3,7 @@ import { allocatePoints } from '@/core/route/points';
 import { createPrivacy, withZoneAt } from '@/core/privacy/zones';
 import { recordingOf, routeOf, START } from './routes';
 
-export const DAY = 86_400_000;
+const DAY = 86_400_000;
 
 export function prepared(day, { metres = 2000, mps = 6, type = undefined, ...facts } = {}) {
   const legs = [{ metres, mps, pct: 4 }];

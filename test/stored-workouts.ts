@@ -1,6 +1,6 @@
 const MINUTE = 60_000;
 export const NOON = Date.UTC(2024, 4, 4, 12);
-export const NO_TOTALS = { distanceM: null, durationS: null, energyKcal: null, elevGainM: null };
+const NO_TOTALS = { distanceM: null, durationS: null, energyKcal: null, elevGainM: null };
 
 /** A summary from `from` to `to` minutes after noon, with only what storage looks at. */
 export function summaryOf(id, from, to, options = {}) {

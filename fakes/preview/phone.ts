@@ -20,7 +20,7 @@ export interface PhoneSettings {
 }
 
 /** What a browser test sets before the page loads. */
-export interface PhoneSeed extends Partial<PhoneSettings> {
+interface PhoneSeed extends Partial<PhoneSettings> {
   recordings?: Recording[];
 }
 

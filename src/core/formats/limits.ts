@@ -1,6 +1,6 @@
 export const KB = 1024;
 export const MB = 1024 * KB;
-export const GB = 1024 * MB;
+const GB = 1024 * MB;
 
 /** Each is far above what a real export holds. */
 export const LIMITS = {

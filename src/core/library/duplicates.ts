@@ -11,7 +11,7 @@ const spanMs = ({ start, end }: Summary) => Math.max(end - start, 1000);
 const endOf = (summary: Summary) => summary.start + spanMs(summary);
 
 /** Whether two recordings are of one workout: they overlap for most of their time. */
-export function areTwins(a: Summary, b: Summary): boolean {
+function areTwins(a: Summary, b: Summary): boolean {
   const overlapMs = Math.min(endOf(a), endOf(b)) - Math.max(a.start, b.start);
   if (overlapMs * 2 <= Math.min(spanMs(a), spanMs(b))) return false;
   if (overlapMs * 2 > Math.max(spanMs(a), spanMs(b))) return true;

@@ -22,7 +22,7 @@ export interface Photo extends Position {
 }
 
 /** On the Mercator unit square: the nearest point that is shown, never the photo's own. */
-export interface PhotoPlace extends Point {
+interface PhotoPlace extends Point {
   workout: Workout;
 }
 

@@ -61,9 +61,9 @@ export const healthKit: HealthStore = {
 };
 
 /** A proxy holds native memory until it is disposed, and throws on any use after that. */
-async function disposing<T>(proxies: readonly WorkoutProxyTyped[], use: () => Promise<T>) {
+async function disposing<T>(proxies: readonly WorkoutProxyTyped[], read: () => Promise<T>) {
   try {
-    return await use();
+    return await read();
   } finally {
     for (const proxy of proxies) proxy.dispose();
   }

@@ -3,7 +3,7 @@ export type SharedFile = { name: string; mimeType: string } & (
 );
 
 /** A file made in pieces, so that its size does not matter. */
-export interface FileInProgress {
+interface FileInProgress {
   write(bytes: Uint8Array): void;
   /** Finishes the file and hands it to the user to keep. */
   save(): Promise<void>;

@@ -2,7 +2,7 @@ import { Gunzip, Inflate } from 'fflate';
 import { KB } from '../limits';
 
 export type Chunks = AsyncIterable<Uint8Array>;
-export type Compression = 'gzip' | 'deflate-raw';
+type Compression = 'gzip' | 'deflate-raw';
 
 /** Throws `DamagedStream`, after yielding what came before the damage. */
 export type Inflater = (chunks: Chunks, compression: Compression) => Chunks;
