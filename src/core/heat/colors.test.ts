@@ -77,3 +77,12 @@ test.each(PALETTES)(
     expect(Math.min(ten / once, hundred / ten)).toBeGreaterThan(1.6);
   },
 );
+
+test('one uncalibrated barometer does not stretch the elevation scale, but the Dead Sea does', () => {
+  const rides = (count, altitudeRangeM) =>
+    Array(count).fill(workout('cycling', 1000, { altitudeRangeM }));
+  const rangeWith = (low) =>
+    scaleOf('elevation', [...rides(40, [5, 300]), ...rides(low, [-381, -200])]).altitudeM;
+  expect(rangeWith(1)).toEqual([5, 300]);
+  expect(rangeWith(10)).toEqual([-381, 300]);
+});

@@ -54,13 +54,20 @@ export function createColorScale(workouts: readonly Measured[], look: Look): Col
   };
 }
 
+/** Hardly any road lies this low, but a barometer that was never calibrated often says so. */
+const SUSPECT_ALTITUDE_M = -100;
+/** Where more routes than this share are that low, the user really is by the Dead Sea. */
+const SUSPECT_SHARE = 0.05;
+
 function altitudeRange(workouts: readonly Measured[]): Range | null {
+  const ranges = workouts.flatMap(({ route }) =>
+    route?.altitudeRangeM ? [route.altitudeRangeM] : [],
+  );
+  const likely = ranges.filter(([lowest]) => lowest >= SUSPECT_ALTITUDE_M);
+  const believed = likely.length >= ranges.length * (1 - SUSPECT_SHARE) ? likely : ranges;
   let [low, high] = [Infinity, -Infinity];
-  for (const { route } of workouts) {
-    if (!route?.altitudeRangeM) continue;
-    low = Math.min(low, route.altitudeRangeM[0]);
-    high = Math.max(high, route.altitudeRangeM[1]);
-  }
+  for (const [lowest] of believed) low = Math.min(low, lowest);
+  for (const [, highest] of ranges) high = Math.max(high, highest);
   return low <= high ? [low, high] : null;
 }
 
