@@ -1,5 +1,5 @@
 import { errorMessage } from '../error-message';
-import type { ImportContext, ImportReport } from '../importing/report';
+import { reportOf, type ImportContext, type ImportReport } from '../importing/report';
 import { readPreferences, type Preferences } from '../library/preferences';
 import { reanalyse } from '../library/reanalyse';
 import { resolveWorkouts, type Edits } from '../library/resolve-workouts';
@@ -34,14 +34,7 @@ export async function restoreBackup(
   target: RestoreTarget,
   { signal, pause, onProgress }: Options,
 ): Promise<ImportReport> {
-  const report: ImportReport = {
-    added: 0,
-    duplicates: 0,
-    skipped: [],
-    partial: [],
-    cancelled: false,
-    failure: null,
-  };
+  const report = reportOf({});
   const before = new Set(target.summaries().keys());
   const wantsSample = before.size === 0;
   const restored = new Set<string>();

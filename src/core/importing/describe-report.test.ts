@@ -1,14 +1,7 @@
 import { expect, test } from 'vitest';
 import { groupByReason, reportHeadline } from './describe-report';
+import { reportOf } from './report';
 
-const nothing = {
-  added: 0,
-  duplicates: 0,
-  skipped: [],
-  partial: [],
-  cancelled: false,
-  failure: null,
-};
 const swim = { source: 'a.fit', reason: 'A swim.' };
 
 test.each([
@@ -21,7 +14,7 @@ test.each([
   [{ added: 5, cancelled: true }, 'Import cancelled. 5 workouts added'],
   [{ failure: 'The disk is full.' }, 'Import stopped. No workouts added'],
 ])('the headline of %j', (report, headline) => {
-  expect(reportHeadline({ ...nothing, ...report }, String)).toBe(headline);
+  expect(reportHeadline(reportOf(report), String)).toBe(headline);
 });
 
 test('the commonest reason comes first, with its sources in order', () => {

@@ -1,5 +1,5 @@
 import { prepareInSteps } from '../analysis/prepare-workout';
-import type { ImportContext, ImportReport } from '../importing/report';
+import { reportOf, type ImportContext, type ImportReport } from '../importing/report';
 import type { Change } from '../library/store';
 import { finishSteps } from '../time-slices';
 import type { PreparedWorkout } from '../workout/summary';
@@ -33,5 +33,5 @@ export async function importHistory(history: History, context: Context): Promise
     onProgress({ workouts, routes, fraction: workouts / history.length });
   }
   const cancelled = workouts < history.length;
-  return { added: workouts, duplicates: 0, skipped: [], partial: [], cancelled, failure: null };
+  return reportOf({ added: workouts, cancelled });
 }
