@@ -64,7 +64,7 @@ test.describe('without the service worker', () => {
     await page.goBack();
     await visit(tab('Workouts'), 'Workouts');
     await visit(page.getByText('Ride 2'), 'Ride 2');
-    await visit(page.getByRole('button', { name: /create video/i }), 'Create video');
+    await visit(page.getByRole('button', { name: /create video/i }), 'Create Video');
     for (const name of ['Ride 2', 'Workouts', 'Settings', 'Stats']) {
       await page.goBack();
       await expect(heading(name)).toBeVisible();

@@ -72,7 +72,8 @@ test('a full quota is reported, and keeps what was there', async ({ page, contex
   const session = await context.newCDPSession(page);
   const setQuota = (quotaSize) =>
     session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize });
-  await setQuota(150_000);
+  // An empty database takes about 150 kB, and these rides about 400 kB more.
+  await setQuota(250_000);
   await importFiles(page, rideFile(1));
   const files = manyRides(150);
   await openTab(page, 'Settings');

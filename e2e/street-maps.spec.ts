@@ -64,7 +64,7 @@ test('a street map is added, drawn, kept and removed', async ({ page, context },
   writeFileSync(path, streetMapFile());
   truncateSync(path, 500e6);
   await addMap(page, path);
-  await expect(page.getByText('500.0 MB')).toBeVisible({ timeout: 120_000 });
+  await expect(page.getByText('500.0 MB · ©')).toBeVisible({ timeout: 120_000 });
   // The app must have a copy of its own.
   truncateSync(path, 0);
 
