@@ -4,7 +4,7 @@ export interface VideoSpec {
   fps: number;
 }
 
-/** Writes an H.264 MP4 with no metadata from what is on a stage. */
+/** Writes an H.264 MP4 with no location metadata from what is on a stage. */
 export interface VideoWriter {
   addFrame(index: number): Promise<void>;
   finish(frames: number): Promise<{ bytes: Uint8Array } | { uri: string }>;
