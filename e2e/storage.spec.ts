@@ -145,3 +145,22 @@ test('blocked storage is explained', async ({ page }) => {
   await page.goto('/');
   await expect(page.getByText('Allow site data for this address')).toBeVisible();
 });
+
+test('the browser is asked to keep the library, and Settings says if it will not', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    const browser = (globalThis.browser = { asked: 0, willing: false });
+    navigator.storage.persisted = async () => browser.willing && browser.asked > 1;
+    navigator.storage.persist = () => (browser.asked++, navigator.storage.persisted());
+  });
+  await importFiles(page, rideFile());
+  expect(await page.evaluate(() => globalThis.browser.asked)).toBe(1);
+  await openTab(page, 'Settings');
+  const warning = page.getByText('The browser has not promised to keep your workouts');
+  await expect(warning).toBeVisible();
+
+  await page.evaluate(() => (globalThis.browser.willing = true));
+  await page.getByRole('button', { name: 'Ask again' }).click();
+  await expect(warning).toHaveCount(0);
+});
